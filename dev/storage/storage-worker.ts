@@ -1,0 +1,69 @@
+import loadSqlite from "@evolu/sqlite-wasm";
+import { expose, proxy, transfer } from "comlink";
+import type { Path } from "../../src/core/device/files";
+import type { SqlOpenOptions } from "../../src/core/device/sql";
+import { blobAt, list, move, openForWriting, remove } from "./opfs";
+import { createWasmSql } from "./wasm-sql";
+
+// A phone runs one copy of the app. A second tab waits here for the first to close.
+const soleCopy = new Promise<void>((granted) => {
+  void navigator.locks.request("storage", () => new Promise(() => granted()));
+});
+
+const databaseFiles: FileSystemSyncAccessHandle[] = [];
+
+const sql = loadSqlite().then((sqlite3) =>
+  createWasmSql(sqlite3, async (path) => {
+    const file = await openForWriting(path);
+    databaseFiles.push(file);
+    return file;
+  }),
+);
+
+async function openEmptied(path: Path) {
+  const file = await openForWriting(path);
+  if (file.getSize() > 0) file.truncate(0);
+  return file;
+}
+
+const storage = {
+  ready: () => soleCopy,
+  blobAt,
+  list,
+  move,
+  remove,
+
+  async read(path: Path) {
+    const buffer = await (await blobAt(path))?.arrayBuffer();
+    return buffer ? transfer(new Uint8Array(buffer), [buffer]) : null;
+  },
+
+  async write(path: Path, parts: readonly Uint8Array[]) {
+    const file = await openEmptied(path);
+    try {
+      for (const part of parts) file.write(part);
+    } finally {
+      file.close();
+    }
+  },
+
+  async openWriter(path: Path) {
+    const file = await openEmptied(path);
+    return proxy({
+      write: (bytes: Uint8Array) => void file.write(bytes),
+      close: () => file.close(),
+    });
+  },
+
+  openDatabase: async (options: SqlOpenOptions) =>
+    proxy(await (await sql).open(options)),
+
+  async wipe() {
+    for (const file of databaseFiles) file.close();
+    await Promise.all((await list("")).map(remove));
+  },
+};
+
+export type Storage = typeof storage;
+
+expose(storage);

@@ -1,0 +1,35 @@
+import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
+import { LOADING_PICTURE, toPicture, type Picture } from "../files/picture";
+import type { PhotoRef } from "../records";
+import { useLibrary } from "./use-library";
+
+// Both hooks answer for the photo of this very render, so a recycled view never
+// shows the photo that it held before.
+
+export function useThumbnail({ id, filePath }: PhotoRef): Picture {
+  const { thumbnails } = useLibrary();
+  const watch = useCallback(
+    (onChange: () => void) => thumbnails.watch({ id, filePath }, onChange),
+    [thumbnails, id, filePath],
+  );
+  return useSyncExternalStore(watch, () => thumbnails.peek({ id, filePath }));
+}
+
+export function useOriginal({ id, filePath }: PhotoRef): Picture {
+  const library = useLibrary();
+  const [loaded, setLoaded] = useState<{
+    filePath: string;
+    picture: Picture;
+  }>();
+  useEffect(() => {
+    let wanted = true;
+    const jpeg = library.readPhoto({ id, filePath });
+    void toPicture(library.device.encoding, jpeg).then((picture) => {
+      if (wanted) setLoaded({ filePath, picture });
+    });
+    return () => {
+      wanted = false;
+    };
+  }, [library, id, filePath]);
+  return loaded?.filePath === filePath ? loaded.picture : LOADING_PICTURE;
+}
