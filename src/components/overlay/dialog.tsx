@@ -1,0 +1,98 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { dialogScrim } from "../../theme/colors";
+import { space } from "../../theme/metrics";
+import { Appear } from "../appear";
+import { Panel } from "../card";
+import { useBackButton } from "../cover";
+import { FormScroll } from "../form/form-scroll";
+import { useSafePadding } from "../ground";
+import { Text } from "../text";
+import { useAnnouncement } from "../use-announcement";
+import { Overlay } from "./overlay";
+
+interface Props {
+  readonly title: string;
+  /** Called for the system's Back button. */
+  readonly onDismiss: () => void;
+  readonly actions: ReactNode;
+  /**
+   * A "question" has its actions below. The others have them beside the title,
+   * clear of the keyboard; a "list" fills the height and scrolls by itself.
+   */
+  readonly layout?: "question" | "form" | "list";
+  readonly children: ReactNode;
+}
+
+export function DialogCard({
+  title,
+  onDismiss,
+  actions,
+  layout = "question",
+  children,
+}: Props) {
+  const padding = useSafePadding();
+  useBackButton(onDismiss);
+  useAnnouncement(title);
+  return (
+    <Appear style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.centre, padding]}>
+          <Panel
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={[styles.card, styles[layout]]}
+          >
+            <View style={styles.row}>
+              <Text
+                role="heading"
+                variant="section"
+                numberOfLines={3}
+                style={styles.fill}
+              >
+                {title}
+              </Text>
+              {layout !== "question" && actions}
+            </View>
+            {layout === "list" ? (
+              children
+            ) : (
+              <FormScroll style={styles.body}>{children}</FormScroll>
+            )}
+            {layout === "question" && (
+              <View style={[styles.row, styles.footer]}>{actions}</View>
+            )}
+          </Panel>
+        </View>
+      </KeyboardAvoidingView>
+    </Appear>
+  );
+}
+
+/** Open for as long as it is mounted. */
+export function Dialog(props: Props) {
+  return (
+    <Overlay>
+      <DialogCard {...props} />
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: dialogScrim },
+  fill: { flex: 1 },
+  centre: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    marginVertical: space.small,
+  },
+  card: { width: "100%", flexShrink: 1 },
+  question: { maxWidth: 460 },
+  form: { maxWidth: 620 },
+  list: { maxWidth: 620, flex: 1 },
+  body: { flexGrow: 0 },
+  row: { flexDirection: "row", alignItems: "center", gap: space.small },
+  footer: { flexWrap: "wrap", justifyContent: "flex-end" },
+});
