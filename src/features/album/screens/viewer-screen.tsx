@@ -1,0 +1,5 @@
+import { Page } from "../../../components/page";
+
+export function ViewerScreen() {
+  return <Page title="Viewer">{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { Page } from "../../../components/page";
+
+export function ExportScreen() {
+  return <Page title="Export">{null}</Page>;
+}

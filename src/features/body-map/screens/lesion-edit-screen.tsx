@@ -1,0 +1,5 @@
+import { Page } from "../../../components/page";
+
+export function LesionEditScreen() {
+  return <Page title="LesionEdit">{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { Page } from "../../../components/page";
+
+export function CaptureScreen() {
+  return <Page title="Capture">{null}</Page>;
+}

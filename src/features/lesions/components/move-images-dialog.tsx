@@ -1,0 +1,87 @@
+import { useState } from "react";
+import { Button } from "../../../components/button";
+import { useConfirm } from "../../../components/overlay/use-confirm";
+import { useToast } from "../../../components/overlay/use-toast";
+import { useAction } from "../../../components/use-action";
+import { existing } from "../../../core/library/edit";
+import { moveImages } from "../../../core/library/edits/image-edits";
+import { useLibrary } from "../../../core/library/hooks/use-library";
+import type { Lesion, Patient } from "../../../core/library/records";
+import { siteName } from "../../../core/library/site-name";
+import { countOf } from "../../../core/text/quantities";
+import { PatientChooser } from "../../patients/components/patient-chooser";
+import { fullIdentity, sourcesOf } from "../domain/move-wording";
+import { LesionChooser } from "./lesion-chooser";
+
+interface Props {
+  readonly imageIds: readonly string[];
+  /** Whose lesions to offer first. Null starts by asking for the patient. */
+  readonly patient: Pick<Patient, "id" | "label"> | null;
+  readonly onMoved: () => void;
+  readonly onClose: () => void;
+}
+
+export function MoveImagesDialog({
+  imageIds,
+  patient: first,
+  onMoved,
+  onClose,
+}: Props) {
+  const library = useLibrary();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const { run } = useAction();
+  const [patient, setPatient] = useState(first);
+
+  async function moveTo(lesion: Lesion) {
+    const owner = existing(
+      await library.records.getPatient(lesion.patientId),
+      "patient",
+    );
+    const images = await library.records.listImages({ ids: imageIds });
+    const moving = images.filter(({ lesionId }) => lesionId !== lesion.id);
+    if (moving.length === 0)
+      return toast(
+        `Already filed under ${lesion.label}. Choose another lesion.`,
+      );
+    const count = countOf(moving.length, "image");
+    const changesPatient = moving.some(
+      ({ patientId }) => patientId !== owner.id,
+    );
+    const confirmed = await confirm({
+      title: `Move ${count} to another ${changesPatient ? "patient" : "lesion"}?`,
+      message: `From: ${sourcesOf(moving)}\nTo: ${lesion.label} of ${fullIdentity(owner)}\nSite: ${siteName(lesion)}`,
+      action: "Move",
+    });
+    if (!confirmed) return;
+    await moveImages(library, imageIds, lesion.id);
+    toast(`${count} moved to ${lesion.label} of ${owner.label}`);
+    onMoved();
+  }
+
+  if (!patient)
+    return (
+      <PatientChooser
+        title="Move to which patient?"
+        onChoose={setPatient}
+        onClose={onClose}
+      />
+    );
+  return (
+    <LesionChooser
+      title={`Move to a lesion of ${patient.label}`}
+      patientId={patient.id}
+      action={
+        <Button
+          label="Another patient"
+          look="plain"
+          onPress={() => setPatient(null)}
+        />
+      }
+      onChoose={(lesion) =>
+        run("Couldn't move the images", () => moveTo(lesion))
+      }
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import { FullPhoto } from "../../../components/photo";
+import type { Image } from "../../../core/library/records";
+import { photoColors } from "../../../theme/colors";
+import { corner } from "../../../theme/metrics";
+import { Ring } from "./ring";
+
+export interface RingPosition {
+  readonly x: number;
+  readonly y: number;
+}
+
+interface Props {
+  readonly image: Image;
+  readonly ring: RingPosition | null;
+  readonly onChange: (ring: RingPosition) => void;
+}
+
+const fraction = (part: number, whole: number) =>
+  Math.min(1, Math.max(0, part / whole));
+
+/** The photo, on which a tap or a drag puts the ring. */
+export function RingPlacer({ image, ring, onChange }: Props) {
+  const [box, setBox] = useState({ width: 0, height: 0 });
+  const scale = Math.min(box.width / image.width, box.height / image.height);
+  const shown = { width: image.width * scale, height: image.height * scale };
+  const place = ({ nativeEvent }: GestureResponderEvent) =>
+    onChange({
+      x: fraction(nativeEvent.locationX, shown.width),
+      y: fraction(nativeEvent.locationY, shown.height),
+    });
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
+      style={styles.stage}
+    >
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={place}
+        onResponderMove={place}
+        style={[styles.photo, shown]}
+      >
+        <FullPhoto photo={image} label="Locator photo" />
+        {ring && <Ring {...ring} diameter={44} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corner.photo,
+    backgroundColor: photoColors.ground,
+    overflow: "hidden",
+  },
+  photo: { pointerEvents: "box-only" },
+});

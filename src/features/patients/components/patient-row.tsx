@@ -1,0 +1,77 @@
+import Check from "lucide-react-native/icons/check";
+import { StyleSheet, View } from "react-native";
+import { RowCard } from "../../../components/card";
+import { Glyph } from "../../../components/glyph";
+import { Tag } from "../../../components/tag";
+import { Text } from "../../../components/text";
+import type { PatientSummary } from "../../../core/library/library-store";
+import { dotted } from "../../../core/text/dotted";
+import { countOf } from "../../../core/text/quantities";
+import { formatDay } from "../../../core/time/display";
+import { corner, space } from "../../../theme/metrics";
+import { usePalette } from "../../../theme/tone";
+import { initialsOf } from "../domain/initials";
+
+interface Props {
+  readonly patient: PatientSummary;
+  readonly due: boolean;
+  /** Makes the row a checkbox. */
+  readonly checked?: boolean;
+  readonly onPress: () => void;
+}
+
+export function PatientRow({ patient, due, checked, onPress }: Props) {
+  const palette = usePalette();
+  const { label, name, recordNumber, lesionCount, lastCapturedAt } = patient;
+  const identity = dotted(name, recordNumber);
+  return (
+    <RowCard
+      role={checked === undefined ? "button" : "checkbox"}
+      aria-checked={checked}
+      highlighted={checked}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View
+        aria-hidden
+        style={[
+          styles.disc,
+          { backgroundColor: checked ? palette.action : palette.selected },
+        ]}
+      >
+        {checked ? (
+          <Glyph icon={Check} color="onAction" />
+        ) : (
+          <Text variant="strong" color="action">
+            {initialsOf(patient)}
+          </Text>
+        )}
+      </View>
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={1}>
+          {label}
+          {identity !== "" && <Text color="second">{`  ${identity}`}</Text>}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {dotted(
+            countOf(lesionCount, "lesion"),
+            lastCapturedAt ? formatDay(lastCapturedAt) : "No images",
+          )}
+        </Text>
+      </View>
+      {due && <Tag label="Due" look="warning" />}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 62, margin: space.tight },
+  words: { flex: 1 },
+  disc: {
+    width: 40,
+    height: 40,
+    borderRadius: corner.round,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import Images from "lucide-react-native/icons/images";
+import Plus from "lucide-react-native/icons/plus";
+import Settings from "lucide-react-native/icons/settings";
+import Users from "lucide-react-native/icons/users";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../components/button";
+import { Chip } from "../../../components/chip";
+import { SearchField } from "../../../components/form/search-field";
+import { Mark } from "../../../components/mark";
+import { Notice } from "../../../components/notice";
+import { Page } from "../../../components/page";
+import { useCompact } from "../../../components/use-compact";
+import { useToday } from "../../../core/time/use-today";
+import { space } from "../../../theme/metrics";
+import { UnexportedNote } from "../../backup/components/unexported-note";
+import { PatientList } from "../components/patient-list";
+
+export function PatientsScreen() {
+  const { navigate } = useNavigation();
+  const compact = useCompact();
+  const today = useToday();
+  const [search, setSearch] = useState("");
+  const [dueOnly, setDueOnly] = useState(false);
+  const add = () => navigate("PatientEdit", {});
+
+  return (
+    <Page
+      title="Patients"
+      leading={<Mark size={32} />}
+      actions={
+        <>
+          <SearchField
+            label="Search patients"
+            value={search}
+            onChange={setSearch}
+            style={styles.search}
+          />
+          <Chip label="Due" on={dueOnly} onPress={() => setDueOnly(!dueOnly)} />
+          <Button
+            label="Album"
+            icon={Images}
+            iconOnly={compact}
+            onPress={() => navigate("Album", {})}
+          />
+          <Button
+            label="Settings"
+            icon={Settings}
+            iconOnly
+            onPress={() => navigate("Settings")}
+          />
+          <Button
+            label="Add patient"
+            look="filled"
+            icon={Plus}
+            iconOnly
+            onPress={add}
+          />
+        </>
+      }
+    >
+      <PatientList
+        filter={{ search, dueBy: dueOnly ? today : undefined }}
+        onPress={({ id }) => navigate("PatientDetail", { patientId: id })}
+        empty={
+          dueOnly ? (
+            <Notice
+              icon={CalendarCheck}
+              title="Nobody is due"
+              message="A patient shows here from the next-check date that you set on one of their lesions."
+            />
+          ) : (
+            <Notice
+              icon={Users}
+              title="No patients yet"
+              message="Add a patient, mark a lesion on the body, and take its first photo."
+            >
+              <Button label="Add" look="filled" icon={Plus} onPress={add} />
+            </Notice>
+          )
+        }
+      />
+      <View style={styles.footer}>
+        <UnexportedNote />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flex: 1.5 },
+  footer: { alignItems: "center", paddingVertical: space.tight },
+});
