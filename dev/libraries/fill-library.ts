@@ -1,0 +1,27 @@
+import type { Device } from "../../src/core/device/device";
+import { changeSettings } from "../../src/core/library/edits/settings-edits";
+import type { Library } from "../../src/core/library/library";
+import { openLibrary } from "../../src/core/library/open-library";
+import { fillDemo } from "./demo-library";
+import { fillGenerated } from "./generated-library";
+
+const LIBRARIES: Record<string, (library: Library) => Promise<void>> = {
+  empty: async () => {},
+  demo: fillDemo,
+  small: (library) => fillGenerated(library, 200),
+  large: (library) => fillGenerated(library, 2000),
+};
+
+/** Leaves a library that holds any patient as it is. */
+export async function fillLibrary(device: Device, name: string) {
+  const fill = LIBRARIES[name];
+  if (!fill) return;
+  const opening = await openLibrary(device);
+  if (opening.status !== "open") return;
+  const { library } = opening;
+  if ((await library.records.countPatients({})) === 0) {
+    await fill(library);
+    await changeSettings(library, { disclaimerSeen: true, lockEnabled: false });
+  }
+  await library.close();
+}
