@@ -1,0 +1,50 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { Covered, useBackButton } from "../../../components/cover";
+import { useDevice } from "../../../core/device-context";
+import {
+  useLibrary,
+  useSetting,
+} from "../../../core/library/hooks/use-library";
+import { whatShows } from "../domain/lock-machine";
+import { LockScreen } from "../screens/lock-screen";
+import { createLock, LockProvider } from "../store/lock-store";
+import { Curtain } from "./curtain";
+
+/**
+ * Mounts its children at the first unlock. From then on it only covers them,
+ * so that each screen, dialog and running task is as it was after the next.
+ */
+export function LockGate({ children }: { readonly children: ReactNode }) {
+  const device = useDevice();
+  const library = useLibrary();
+  const [lock] = useState(() =>
+    createLock(device, () => library.state.getState().settings),
+  );
+  useEffect(() => lock.followPresence(), [lock]);
+
+  const lockEnabled = useSetting("lockEnabled");
+  const shows = useStore(lock.store, (state) => whatShows(state, lockEnabled));
+  const locked = shows === "lock";
+  const [entered, setEntered] = useState(!locked);
+  if (shows === "library" && !entered) setEntered(true);
+
+  // Back would otherwise reach the navigator underneath.
+  useBackButton(() => {}, locked && entered);
+  useEffect(() => {
+    if (locked) Keyboard.dismiss();
+  }, [locked]);
+
+  return (
+    <LockProvider value={lock}>
+      {/* The curtain alone leaves the focus be, so a field keeps its keyboard through a short absence. */}
+      <Covered by={locked ? "lock" : "none"}>{entered && children}</Covered>
+      {shows !== "library" && (
+        <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+          {locked ? <LockScreen /> : <Curtain />}
+        </View>
+      )}
+    </LockProvider>
+  );
+}
