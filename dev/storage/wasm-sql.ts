@@ -1,6 +1,7 @@
 import type { Database, Sqlite3Static } from "@evolu/sqlite-wasm";
 import type { Path } from "../../src/core/device/files";
 import type { Sql, SqlRow, SqlStatement } from "../../src/core/device/sql";
+import { journalOf } from "../../src/core/library/library-paths";
 import { installFileVfs, type OpenFile } from "./file-vfs";
 
 /** Missing from the package's types. */
@@ -29,7 +30,7 @@ export function createWasmSql(
 
   return {
     async open({ path, keyHex, pragmas }) {
-      const paths: Path[] = [path, `${path}-journal` as Path];
+      const paths = [path, journalOf(path)];
       for (const each of paths) files.set(each, await openFile(each));
       const database = new sqlite3.oo1.DB(path, "c", `multipleciphers-${vfs}`);
 

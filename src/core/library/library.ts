@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Device } from "../device/device";
 import type { Edit } from "./edit";
+import { createFoundPhotos, type FoundPhotos } from "./files/found-photos";
 import { beginIntake, type Intake } from "./files/intake";
 import { createLooseFiles } from "./files/loose-files";
 import { readOriginal } from "./files/originals";
@@ -17,6 +18,7 @@ import type { LibraryPaths } from "./library-paths";
 import type { LibraryReader, LibraryStore } from "./library-store";
 import type { PhotoRef } from "./records";
 import type { Settings } from "./settings";
+import type { DatabaseFile } from "./sql/database-file";
 
 interface LibraryState {
   /** Rises with each change to the records. */
@@ -38,6 +40,8 @@ export interface Library {
   readonly thumbnails: ThumbnailCache;
   readonly shots: ShotFiles;
   beginIntake(): Intake;
+  readonly found: FoundPhotos;
+  readonly database: Omit<DatabaseFile, "close">;
   /** Waits for the removals and thumbnail writes that follow an edit. */
   settled(): Promise<void>;
   close(): Promise<void>;
@@ -48,7 +52,7 @@ interface LibraryParts {
   readonly paths: LibraryPaths;
   readonly sealer: Sealer;
   readonly store: LibraryStore;
-  readonly closeStore: () => Promise<void>;
+  readonly database: DatabaseFile;
 }
 
 export async function assembleLibrary({
@@ -56,7 +60,7 @@ export async function assembleLibrary({
   paths,
   sealer,
   store,
-  closeStore,
+  database,
 }: LibraryParts): Promise<Library> {
   const settings = await store.getSettings();
   const state = createStore<LibraryState>(() => ({ revision: 0, settings }));
@@ -98,7 +102,9 @@ export async function assembleLibrary({
     ),
     shots: createShotFiles(area, thumbnailFiles, edit),
     beginIntake: () => beginIntake(area, edit),
+    found: createFoundPhotos(area, store),
+    database,
     settled,
-    close: () => settled().then(closeStore),
+    close: () => settled().then(database.close),
   };
 }

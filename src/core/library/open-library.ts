@@ -1,29 +1,30 @@
 import type { Device } from "../device/device";
 import type { Path } from "../device/files";
+import { Refusal } from "../errors";
 import { emptyScratch } from "../storage/scratch";
 import { createSealer } from "./files/sealing";
 import { assembleLibrary, type Library } from "./library";
 import {
-  createLibraryKey,
-  readLibraryKeys,
-  type LibraryKeys,
-} from "./library-keys";
+  currentLibraryName,
+  nameNewLibrary,
+  settleSuccessors,
+  SUCCESSORS_FOLDER,
+} from "./library-folders";
+import { readLibraryKeys, type LibraryKeys } from "./library-keys";
 import {
+  filePathFor,
   LIBRARIES_FOLDER,
   libraryPaths,
   TEMP_FOLDER,
-  tempPath,
+  type LibraryPaths,
 } from "./library-paths";
 import type { LibraryStore } from "./library-store";
+import { openDatabaseFile } from "./sql/database-file";
 import { migrate, NewerDatabaseError, schemaVersion } from "./sql/migrations";
-import {
-  DamagedDatabaseError,
-  isDatabaseDamage,
-  openDatabase,
-} from "./sql/open-database";
+import { DamagedDatabaseError, isDatabaseDamage } from "./sql/open-database";
 import { createSqlStore } from "./sql/sql-store";
 
-export interface OpenLibrary {
+interface OpenLibrary {
   readonly status: "open";
   readonly library: Library;
   /** Shots that a crash or force-quit left unsaved. */
@@ -38,39 +39,23 @@ export type Opening =
   | { readonly status: "damaged" }
   | { readonly status: "failed"; readonly error: unknown };
 
-export async function currentLibraryName({
-  files,
-}: Pick<Device, "files">): Promise<string | null> {
-  const names = await files.list(LIBRARIES_FOLDER);
-  return (
-    names
-      .filter((name) => /^\d{4}-/.test(name))
-      .sort()
-      .at(-1) ?? null
-  );
-}
-
-/** Names the next library and stores its key. Its folder comes with its database. */
-async function nameNewLibrary(device: Device): Promise<string> {
-  const previous = parseInt((await currentLibraryName(device)) ?? "0", 10);
-  // iOS keeps keychain items through an uninstall, so a name is never used twice.
-  const name = `${String(previous + 1).padStart(4, "0")}-${device.crypto.randomUuid()}`;
-  await createLibraryKey(device, name);
-  return name;
-}
-
 async function discardUnsavedShots({ files }: Device, store: LibraryStore) {
   const [inTemp, loose] = await Promise.all([
     files.list(TEMP_FOLDER),
     store.listLooseFiles(),
   ]);
   if (inTemp.length > 0) await files.remove(TEMP_FOLDER);
-  return new Set([
-    ...inTemp.map((name) => `${TEMP_FOLDER}/${name}`),
-    ...loose
-      .filter(({ cause }) => cause === "save")
-      .map(({ filePath }) => tempPath(filePath)),
-  ]).size;
+  const midSave = loose
+    .filter(({ cause }) => cause === "save")
+    .map(({ filePath }) => filePath);
+  return new Set([...inTemp.map(filePathFor), ...midSave]).size;
+}
+
+async function hasBeenUsed({ files }: Device, paths: LibraryPaths) {
+  return (
+    (await files.list(paths.images)).length > 0 ||
+    (await files.size(paths.snapshot)) !== null
+  );
 }
 
 async function openFolder(
@@ -79,44 +64,47 @@ async function openFolder(
   keys: LibraryKeys,
 ): Promise<OpenLibrary> {
   const paths = libraryPaths(folder);
-  const connection = await openDatabase(
-    device.sql,
-    paths.database,
-    keys.databaseKeyHex,
-  );
+  const database = await openDatabaseFile({
+    device,
+    paths,
+    keyHex: keys.databaseKeyHex,
+  });
   try {
-    const isBlank = (await schemaVersion(connection)) === 0;
-    if (isBlank && (await device.files.list(paths.images)).length > 0) {
-      throw new DamagedDatabaseError("There are photos, but no records");
+    const isBlank = (await schemaVersion(database)) === 0;
+    if (isBlank && (await hasBeenUsed(device, paths))) {
+      throw new DamagedDatabaseError("The database has gone from its folder");
     }
-    await migrate(connection);
+    await migrate(database);
     if (isBlank) await device.files.sync([folder]);
-    const store = createSqlStore(connection);
+    const store = createSqlStore(database);
     const discardedShots = await discardUnsavedShots(device, store);
+    const sealer = createSealer(device, keys.fileKey);
     const library = await assembleLibrary({
       device,
       paths,
       store,
-      sealer: createSealer(device, keys.fileKey),
-      closeStore: () => connection.close(),
+      sealer,
+      database,
     });
     return { status: "open", library, discardedShots };
   } catch (error) {
-    await connection.close();
+    await database.close();
     throw error;
   }
 }
 
 /** What a launch does: clears what the last run left, and opens or makes the library. */
 export async function openLibrary(device: Device): Promise<Opening> {
+  const { files, authenticator } = device;
   try {
-    const [existing] = await Promise.all([
-      currentLibraryName(device),
-      emptyScratch(device.files),
+    // Scratch that won't go must not keep a clinician from the library. The next launch tries again.
+    await Promise.all([
+      settleSuccessors(files),
+      emptyScratch(files).catch(() => {}),
     ]);
-    if (existing === null && !(await device.authenticator.hasPasscode())) {
+    const existing = await currentLibraryName(files);
+    if (existing === null && !(await authenticator.hasPasscode()))
       return { status: "needs-passcode" };
-    }
     const name = existing ?? (await nameNewLibrary(device));
     const keys = await readLibraryKeys(device, name);
     if (keys === null) return { status: "key-unreadable" };
@@ -128,4 +116,16 @@ export async function openLibrary(device: Device): Promise<Opening> {
       ? { status: "damaged" }
       : { status: "failed", error };
   }
+}
+
+/** An empty library under a new key, to take over from one that can't be opened. */
+export async function openSuccessor(device: Device): Promise<Library> {
+  const name = await nameNewLibrary(device);
+  const keys = await readLibraryKeys(device, name);
+  if (keys === null)
+    throw new Refusal(
+      "The keychain isn't answering. Restart the phone, then try again.",
+    );
+  return (await openFolder(device, `${SUCCESSORS_FOLDER}/${name}`, keys))
+    .library;
 }

@@ -7,7 +7,10 @@ export interface Settings {
   readonly lockEnabled: boolean;
   readonly lockTimeoutSec: number;
   readonly lastExportAt: Timestamp | null;
+  /** Null while a snapshot is due. */
   readonly lastSnapshotAt: Timestamp | null;
+  /** Set by restoring a snapshot, until the photos newer than it are filed again. */
+  readonly hasFoundPhotos: boolean;
   /** The format last chosen for sharing. */
   readonly exportFormatDefault: ImageFormat;
   readonly shutterOnLeft: boolean;
@@ -21,6 +24,7 @@ export const DEFAULT_SETTINGS: Settings = {
   lockTimeoutSec: 60,
   lastExportAt: null,
   lastSnapshotAt: null,
+  hasFoundPhotos: false,
   exportFormatDefault: "jpeg",
   shutterOnLeft: false,
   captureKind: { dermatoscope: true, polarized: null, isUV: false },

@@ -1,5 +1,6 @@
 import { Refusal } from "../../errors";
-import { existing } from "../edit";
+import { existing, outdatingSnapshot } from "../edit";
+import type { FoundPhoto } from "../files/found-photos";
 import type { Library } from "../library";
 import type { ImageDetails, ImageKind, PhotoFile } from "../records";
 import { revised } from "./stamps";
@@ -8,6 +9,16 @@ const NO_RING = { ringX: null, ringY: null };
 
 export interface ShotToSave extends PhotoFile, ImageDetails {
   readonly lesionId: string;
+}
+
+function newImages({ device }: Library, shots: readonly ShotToSave[]) {
+  const updatedAt = device.clock.now().toISOString();
+  return shots.map((shot) => ({
+    ...shot,
+    ...NO_RING,
+    exported: false,
+    updatedAt,
+  }));
 }
 
 /** Saves all of them or none, and only under lesions of this patient. */
@@ -25,15 +36,23 @@ export function saveShots(
         "A chosen lesion is no longer this patient's. Choose another.",
       );
     }
-    const updatedAt = library.device.clock.now().toISOString();
-    return {
-      images: shots.map((shot) => ({
-        ...shot,
-        ...NO_RING,
-        exported: false,
-        updatedAt,
-      })),
-    };
+    return { images: newImages(library, shots) };
+  });
+}
+
+export function fileFoundPhotos(
+  library: Library,
+  photos: readonly FoundPhoto[],
+  lesionId: string,
+): Promise<void> {
+  return library.edit(async (records) => {
+    existing(await records.getLesion(lesionId), "lesion");
+    const shots = photos.map(({ origin, ...file }) => ({
+      ...origin.details,
+      ...file,
+      lesionId,
+    }));
+    return { images: newImages(library, shots) };
   });
 }
 
@@ -57,11 +76,11 @@ export function moveImages(
   return library.edit(async (records) => {
     existing(await records.getLesion(lesionId), "lesion");
     const images = await records.listImages({ ids });
-    return {
+    return outdatingSnapshot({
       images: images
         .filter((image) => image.lesionId !== lesionId)
         .map((image) => revised(library, image, { lesionId, ...NO_RING })),
-    };
+    });
   });
 }
 
@@ -93,5 +112,5 @@ export function eraseImages(
   library: Library,
   ids: readonly string[],
 ): Promise<void> {
-  return library.edit(() => ({ deleteImages: ids }));
+  return library.edit(() => outdatingSnapshot({ deleteImages: ids }));
 }

@@ -1,4 +1,4 @@
-import { existing } from "../edit";
+import { existing, outdatingSnapshot } from "../edit";
 import type { Library } from "../library";
 import type { LibraryReader } from "../library-store";
 import type { LesionDetails, Site } from "../records";
@@ -57,14 +57,14 @@ export async function moveLesion(
     if (lesion.patientId === patientId) return {};
     const { number, patients } = await takeNextNumber(records, patientId);
     newNumber = number;
-    return {
+    return outdatingSnapshot({
       patients,
       lesions: [revised(library, lesion, { patientId, number })],
-    };
+    });
   });
   return newNumber;
 }
 
 export function eraseLesion(library: Library, id: string): Promise<void> {
-  return library.edit(() => ({ deleteLesions: [id] }));
+  return library.edit(() => outdatingSnapshot({ deleteLesions: [id] }));
 }

@@ -1,4 +1,4 @@
-import { existing } from "../edit";
+import { existing, outdatingSnapshot } from "../edit";
 import type { Library } from "../library";
 import type { PatientDetails } from "../records";
 import { newRecord, revised } from "./stamps";
@@ -25,5 +25,5 @@ export function editPatient(
 }
 
 export function erasePatient(library: Library, id: string): Promise<void> {
-  return library.edit(() => ({ deletePatients: [id] }));
+  return library.edit(() => outdatingSnapshot({ deletePatients: [id] }));
 }

@@ -1,5 +1,5 @@
 import type { Device } from "../../device/device";
-import type { LibraryPaths } from "../library-paths";
+import { filePathFor, type LibraryPaths } from "../library-paths";
 import type { LooseFiles } from "./loose-files";
 import type { Sealer } from "./sealing";
 
@@ -11,8 +11,6 @@ export interface FileArea {
   readonly loose: LooseFiles;
 }
 
-/** Spread over 256 folders, which keeps each one quick to search. */
 export function newFilePath({ crypto, encoding }: Device): string {
-  const name = encoding.toHex(crypto.randomBytes(16));
-  return `${name.slice(0, 2)}/${name.slice(2)}`;
+  return filePathFor(encoding.toHex(crypto.randomBytes(16)));
 }

@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import type { Edit, Plan } from "../edit";
+import { outdatingSnapshot, type Edit, type Plan } from "../edit";
 import { newFilePath, type FileArea } from "./file-area";
 import type { Origin } from "./sealing";
 
@@ -46,7 +46,7 @@ export function beginIntake(
     },
     async commit(plan) {
       await device.files.sync(noted.slice(0, used).map(paths.image));
-      await edit(plan);
+      await edit(async (records) => outdatingSnapshot(await plan(records)));
     },
     close() {
       loose.release(noted);
