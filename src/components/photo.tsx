@@ -1,5 +1,5 @@
 import ImageOff from "lucide-react-native/icons/image-off";
-import type { ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import {
   Image,
   StyleSheet,
@@ -65,34 +65,70 @@ export function Thumbnail({ photo, isUV, style, children }: ThumbnailProps) {
   );
 }
 
+interface FittedProps {
+  readonly uri: string;
+  readonly onDecoded?: (outcome: "shown" | "failed") => void;
+}
+
+// Memoised, so that megabytes of data URI aren't handled again at each render.
+const Fitted = memo(function Fitted({ uri, onDecoded }: FittedProps) {
+  return (
+    <Image
+      source={{ uri }}
+      resizeMode="contain"
+      // Android would otherwise decode it smaller, and blur it when zoomed.
+      resizeMethod="none"
+      fadeDuration={0}
+      accessibilityIgnoresInvertColors
+      onLoad={() => onDecoded?.("shown")}
+      onError={() => onDecoded?.("failed")}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
+
+function FittedThumbnail({ photo }: { readonly photo: PhotoRef }) {
+  const picture = useThumbnail(photo);
+  return picture.status === "ready" && <Fitted uri={picture.uri} />;
+}
+
 interface FullPhotoProps {
   readonly photo: PhotoRef;
   readonly label: string;
   readonly style?: StyleProp<ViewStyle>;
+  /** Wraps the picture, to move it. A notice of damage stays where it is. */
+  readonly place?: (picture: ReactNode) => ReactNode;
 }
 
-/** The whole photo at full resolution, fitted inside its box. */
-export function FullPhoto({ photo, label, style }: FullPhotoProps) {
+function Original({
+  photo,
+  label,
+  place = (picture) => picture,
+}: FullPhotoProps) {
   const picture = useOriginal(photo);
+  const [decoded, setDecoded] = useState<"shown" | "failed">();
+  if (picture.status === "damaged" || decoded === "failed") {
+    return (
+      <Damaged advice="This image can't be read. Merging an export that holds it restores it." />
+    );
+  }
+  return place(
+    <>
+      {decoded !== "shown" && <FittedThumbnail photo={photo} />}
+      {picture.status === "ready" && (
+        <View accessible role="img" aria-label={label} style={styles.full}>
+          <Fitted uri={picture.uri} onDecoded={setDecoded} />
+        </View>
+      )}
+    </>,
+  );
+}
+
+/** The whole photo at full resolution, fitted inside its box. Its thumbnail shows first. */
+export function FullPhoto({ style, ...props }: FullPhotoProps) {
   return (
     <View style={[styles.full, style]}>
-      {picture.status === "ready" && (
-        <Image
-          key={photo.filePath}
-          source={{ uri: picture.uri }}
-          accessible
-          aria-label={label}
-          resizeMode="contain"
-          // Android would otherwise decode it at the view's size, and blur it when zoomed.
-          resizeMethod="none"
-          fadeDuration={0}
-          accessibilityIgnoresInvertColors
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      {picture.status === "damaged" && (
-        <Damaged advice="This image can't be read. Merging an export that holds it restores it." />
-      )}
+      <Original key={props.photo.filePath} {...props} />
     </View>
   );
 }
