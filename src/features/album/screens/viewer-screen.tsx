@@ -1,5 +1,141 @@
-import { Page } from "../../../components/page";
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from "@react-navigation/native";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Ground } from "../../../components/ground";
+import { BackButton } from "../../../components/page";
+import { PhotoButton } from "../../../components/photo-button";
+import { RecordPage } from "../../../components/record-page";
+import { Tag } from "../../../components/tag";
+import { Text } from "../../../components/text";
+import { useAnnouncement } from "../../../components/use-announcement";
+import { ZoomablePhoto } from "../../../components/zoomable-photo";
+import { useLibraryQuery } from "../../../core/library/hooks/use-library-query";
+import { opticsName } from "../../../core/library/image-kind";
+import { dotted } from "../../../core/text/dotted";
+import { size, space } from "../../../theme/metrics";
+import { ViewerTools } from "../components/viewer-tools";
+import { readSeries } from "../data/read-series";
+import { imageName, whenTaken } from "../domain/image-wording";
+import type { Series } from "../domain/series";
 
-export function ViewerScreen() {
-  return <Page title="Viewer">{null}</Page>;
+function Caption({ image, images }: Series) {
+  return (
+    <View style={styles.caption}>
+      <Text
+        role="heading"
+        variant="strong"
+        numberOfLines={1}
+        style={styles.shrinks}
+      >
+        {dotted(image.patientLabel, image.lesionLabel)}
+      </Text>
+      <Text variant="caption" color="second">
+        {dotted(whenTaken(image), opticsName(image))}
+      </Text>
+      {image.isUV && <Tag label="UV" look="filled" />}
+      <Text variant="caption" color="muted" style={styles.place}>
+        {`${images.indexOf(image) + 1} of ${images.length}`}
+      </Text>
+    </View>
+  );
 }
+
+interface Props extends Series {
+  readonly onShow: (imageId: string) => void;
+}
+
+function Viewer({ image, images, onShow }: Props) {
+  const { goBack } = useNavigation();
+  const name = imageName(image);
+  useAnnouncement(name);
+
+  const beside = (step: number) => images[images.indexOf(image) + step];
+  function stepBy(step: number) {
+    const next = beside(step);
+    if (next) onShow(next.id);
+  }
+
+  return (
+    <Ground tone="dark">
+      <View style={styles.columns}>
+        <View>
+          <BackButton />
+        </View>
+        <View style={styles.fill}>
+          <View style={styles.fill}>
+            <ZoomablePhoto photo={image} label={name} onSwipe={stepBy} />
+            {images.length > 1 && (
+              <>
+                <PhotoButton
+                  label="Earlier image"
+                  icon={ChevronLeft}
+                  disabled={!beside(-1)}
+                  onPress={() => stepBy(-1)}
+                  style={[styles.step, styles.earlier]}
+                />
+                <PhotoButton
+                  label="Later image"
+                  icon={ChevronRight}
+                  disabled={!beside(1)}
+                  onPress={() => stepBy(1)}
+                  style={[styles.step, styles.later]}
+                />
+              </>
+            )}
+          </View>
+          <Caption image={image} images={images} />
+        </View>
+        <ViewerTools
+          image={image}
+          onErased={() =>
+            images.length > 1 ? stepBy(beside(1) ? 1 : -1) : goBack()
+          }
+        />
+      </View>
+    </Ground>
+  );
+}
+
+export function ViewerScreen({
+  route,
+}: StaticScreenProps<{ imageId: string }>) {
+  const [imageId, show] = useState(route.params.imageId);
+  const series = useLibraryQuery(
+    (records) => readSeries(records, imageId),
+    [imageId],
+    { keepPrevious: true },
+  );
+  return (
+    <RecordPage title="Image" tone="dark" query={series}>
+      {(props) => <Viewer {...props} onShow={show} />}
+    </RecordPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {
+    flex: 1,
+    flexDirection: "row",
+    gap: space.small,
+    marginTop: space.small,
+    marginBottom: space.hair,
+  },
+  fill: { flex: 1 },
+  step: { position: "absolute", top: "50%", marginTop: -size.touch / 2 },
+  earlier: { left: 0 },
+  later: { right: 0 },
+  caption: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.small,
+    minHeight: 30,
+    paddingHorizontal: space.tight,
+  },
+  shrinks: { flexShrink: 1 },
+  place: { marginLeft: "auto" },
+});
