@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import {
   GestureDetector,
@@ -14,6 +13,7 @@ import { photoColors } from "../../theme/colors";
 import { corner } from "../../theme/metrics";
 import { useMotion } from "../../theme/motion";
 import { FullPhoto } from "../photo";
+import { useSize } from "../use-size";
 import {
   bounded,
   fitInside,
@@ -52,7 +52,7 @@ export function PhotoStage({
   style,
 }: PhotoStageProps) {
   const { moveMs } = useMotion();
-  const [frame, setFrame] = useState<Size>({ width: 1, height: 1 });
+  const [frame = { width: 1, height: 1 }, onLayout] = useSize();
   const fit = fitInside(frame, photo);
 
   const glideTo = (next: Framing) => {
@@ -79,13 +79,7 @@ export function PhotoStage({
   });
 
   return (
-    <View
-      onLayout={({ nativeEvent: { layout } }) => {
-        const { width, height } = layout;
-        if (width > 0 && height > 0) setFrame({ width, height });
-      }}
-      style={[styles.stage, style]}
-    >
+    <View onLayout={onLayout} style={[styles.stage, style]}>
       <GestureHandlerRootView>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.surface}>

@@ -29,6 +29,7 @@ export function KindDialog({ image, onClose }: Props) {
   return (
     <Dialog
       title="How was this image taken?"
+      layout="form"
       onDismiss={onClose}
       actions={
         <>

@@ -19,3 +19,8 @@ export function imageName(image: FiledImage): string {
     image.isUV && "UV",
   );
 }
+
+/** Whose images a selection holds, where null stands for several patients. */
+export function ownerName(owner: { readonly label: string } | null): string {
+  return owner?.label ?? "more than one patient";
+}

@@ -1,0 +1,93 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../components/button";
+import { DateFields } from "../../../components/form/date-fields";
+import { Dialog } from "../../../components/overlay/dialog";
+import { RadioGroup } from "../../../components/radio-group";
+import { toTypedDate } from "../../../core/time/typed-date";
+import { useToday } from "../../../core/time/use-today";
+import { space } from "../../../theme/metrics";
+import {
+  ANY_DATE,
+  lastDays,
+  readTypedRange,
+  RECENT_DAYS,
+  type DateRange,
+} from "../domain/date-range";
+
+interface Props {
+  readonly range: DateRange;
+  readonly onChoose: (range: DateRange) => void;
+  readonly onClose: () => void;
+}
+
+export function DateRangeDialog({ range, onChoose, onClose }: Props) {
+  const today = useToday();
+  const [from, setFrom] = useState(toTypedDate(range.fromDay ?? null));
+  const [to, setTo] = useState(toTypedDate(range.toDay ?? null));
+  const [tried, setTried] = useState(false);
+  const typed = readTypedRange(from, to);
+
+  const presets = [
+    { label: "Any date", value: ANY_DATE },
+    ...Object.entries(RECENT_DAYS).map(([label, days]) => ({
+      label,
+      value: lastDays(days, today),
+    })),
+  ];
+  const inUse = presets.find(
+    ({ value }) =>
+      value.fromDay === range.fromDay && value.toDay === range.toDay,
+  );
+
+  return (
+    <Dialog
+      title="Show which dates?"
+      layout="form"
+      onDismiss={onClose}
+      actions={
+        <>
+          <Button label="Cancel" onPress={onClose} />
+          <Button
+            label="Apply"
+            look="filled"
+            onPress={() =>
+              typed.range ? onChoose(typed.range) : setTried(true)
+            }
+          />
+        </>
+      }
+    >
+      <RadioGroup
+        label="Recent dates"
+        labelHidden
+        options={presets}
+        value={inUse?.value ?? range}
+        onChange={onChoose}
+      />
+      <View style={styles.ends}>
+        <View style={styles.end}>
+          <DateFields
+            label="From"
+            value={from}
+            error={tried ? typed.fromProblem : undefined}
+            onChange={setFrom}
+          />
+        </View>
+        <View style={styles.end}>
+          <DateFields
+            label="To"
+            value={to}
+            error={tried ? typed.toProblem : undefined}
+            onChange={setTo}
+          />
+        </View>
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  ends: { flexDirection: "row", gap: space.wide },
+  end: { flex: 1 },
+});

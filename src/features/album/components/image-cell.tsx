@@ -1,0 +1,113 @@
+import Check from "lucide-react-native/icons/check";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { Glyph } from "../../../components/glyph";
+import { Thumbnail } from "../../../components/photo";
+import { Text } from "../../../components/text";
+import { Touchable } from "../../../components/touchable";
+import type { FiledImage } from "../../../core/library/library-store";
+import { palettes, photoColors } from "../../../theme/colors";
+import { corner, space } from "../../../theme/metrics";
+import { imageName } from "../domain/image-wording";
+
+const TICK = 24;
+
+export interface CellActions {
+  readonly onOpen: (image: FiledImage) => void;
+  readonly onToggle: (image: FiledImage) => void;
+}
+
+interface Props extends CellActions {
+  readonly image: FiledImage;
+  readonly selected: boolean;
+  /** Once anything is selected, a tap anywhere on the cell selects, and holding opens. */
+  readonly selecting: boolean;
+}
+
+// Apart from the tick, so that Select all draws no photo again.
+const Photo = memo(function Photo({
+  image,
+  onOpen,
+  onToggle,
+}: Omit<Props, "selected" | "selecting">) {
+  return (
+    <Touchable
+      aria-label={`Open ${imageName(image)}`}
+      onPress={() => onOpen(image)}
+      onLongPress={() => onToggle(image)}
+      style={styles.fill}
+    >
+      <Thumbnail photo={image} isUV={image.isUV} style={styles.fill}>
+        <View style={styles.owner}>
+          <Text variant="label" numberOfLines={1} style={styles.patient}>
+            {image.patientLabel}
+          </Text>
+          <Text variant="caption" numberOfLines={1} style={styles.lesion}>
+            {image.lesionLabel}
+          </Text>
+        </View>
+      </Thumbnail>
+    </Touchable>
+  );
+});
+
+export const ImageCell = memo(function ImageCell({
+  selected,
+  selecting,
+  ...props
+}: Props) {
+  const { image, onOpen, onToggle } = props;
+  return (
+    <>
+      <Photo {...props} />
+      <Touchable
+        role="checkbox"
+        aria-label={imageName(image)}
+        aria-checked={selected}
+        onPress={() => onToggle(image)}
+        onLongPress={selecting ? () => onOpen(image) : undefined}
+        style={[styles.box, selecting && styles.wholeCell]}
+      >
+        {selected && <View style={styles.outline} />}
+        <View style={[styles.tick, selected && styles.ticked]}>
+          {selected && <Glyph icon={Check} size={16} color="onAction" />}
+        </View>
+      </Touchable>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  owner: {
+    marginTop: "auto",
+    flexDirection: "row",
+    gap: space.tight,
+    paddingHorizontal: space.tight + space.hair,
+    paddingBottom: space.hair,
+    backgroundColor: photoColors.scrim,
+  },
+  patient: { maxWidth: "62%", color: photoColors.onPhoto },
+  lesion: { flex: 1, color: photoColors.onPhoto },
+  box: { position: "absolute", top: 0, right: 0, alignItems: "flex-end" },
+  wholeCell: { left: 0, bottom: 0 },
+  outline: {
+    position: "absolute",
+    inset: 0,
+    borderRadius: corner.photo,
+    borderWidth: 3,
+    borderColor: palettes.light.mark,
+  },
+  tick: {
+    width: TICK,
+    height: TICK,
+    margin: space.tight + space.hair,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corner.round,
+    borderWidth: 1.5,
+    borderColor: photoColors.onPhoto,
+    backgroundColor: photoColors.scrim,
+  },
+  ticked: { backgroundColor: palettes.light.action },
+});
