@@ -1,0 +1,41 @@
+import { Vector3 } from "three";
+import type { Patch } from "./left-half";
+
+/** How far a centre will move, in metres, to get from a closed fold to open skin. */
+const WORTH_OF_OPENNESS = 0.04;
+
+interface Mesh {
+  readonly vertices: readonly Vector3[];
+  readonly openness: readonly number[];
+}
+
+/** The vertex, clear of the region's border, that best stands for it. */
+export function regionCentre(
+  { vertices, openness }: Mesh,
+  inside: readonly Patch[],
+  outside: readonly Patch[],
+  midline: boolean,
+): Vector3 {
+  const middle = new Vector3();
+  let total = 0;
+  for (const { centre, area, corners } of inside) {
+    // The inside of the mouth and of the eye sockets counts for next to nothing.
+    const weight = area * openness[corners[0]!]! ** 2;
+    middle.addScaledVector(centre, weight);
+    total += weight;
+  }
+  middle.divideScalar(total);
+
+  const elsewhere = new Set(outside.flatMap(({ corners }) => corners));
+  const cost = (vertex: number) =>
+    vertices[vertex]!.distanceTo(middle) -
+    WORTH_OF_OPENNESS * openness[vertex]!;
+  const best = inside
+    .flatMap(({ corners }) => corners)
+    .filter(
+      (vertex) =>
+        !elsewhere.has(vertex) && (vertices[vertex]!.x === 0) === midline,
+    )
+    .reduce((a, b) => (cost(b) < cost(a) ? b : a));
+  return vertices[best]!;
+}
