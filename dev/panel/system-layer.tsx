@@ -1,42 +1,44 @@
 import type { CSSProperties } from "react";
 import { Mark } from "../../src/components/mark";
+import type { PromptAnswer } from "../../src/core/device/authenticator";
 import { palettes } from "../../src/theme/colors";
 import { useSession } from "../world/world";
+
+interface PromptProps {
+  readonly reason: string;
+  readonly answer: (answer: PromptAnswer) => void;
+}
+
+function Prompt({ reason, answer }: PromptProps) {
+  const button = (label: string, gives: PromptAnswer, look: CSSProperties) => (
+    <button
+      autoFocus={gives === "confirmed"}
+      style={{ ...styles.button, ...look }}
+      onClick={() => answer(gives)}
+    >
+      {label}
+    </button>
+  );
+  return (
+    <div style={{ ...styles.layer, ...styles.scrim }}>
+      <div role="dialog" aria-label={reason} style={styles.prompt}>
+        <p style={styles.words}>
+          <strong style={styles.reason}>{reason}</strong>A phone asks here for a
+          face, a fingerprint or its passcode.
+        </p>
+        {button("Cancel", "cancelled", styles.cancel)}
+        {button("Authenticate", "confirmed", styles.confirm)}
+        {button("Fail", "failed", styles.fault)}
+        {button("Lock out", "locked-out", styles.fault)}
+      </div>
+    </div>
+  );
+}
 
 /** What the phone's system draws over the app: its prompt and the privacy cover. */
 export function SystemLayer() {
   const { prompt, presence, privacyCover } = useSession();
-  if (prompt) {
-    return (
-      <div style={{ ...styles.layer, background: "rgb(0 0 0 / 0.55)" }}>
-        <div role="dialog" aria-label={prompt.reason} style={styles.prompt}>
-          <p>{prompt.reason}</p>
-          <button
-            style={styles.button}
-            onClick={() => prompt.answer("cancelled")}
-          >
-            Cancel
-          </button>
-          <button style={styles.button} onClick={() => prompt.answer("failed")}>
-            Fail
-          </button>
-          <button
-            style={styles.button}
-            onClick={() => prompt.answer("locked-out")}
-          >
-            Lock out
-          </button>
-          <button
-            style={styles.button}
-            autoFocus
-            onClick={() => prompt.answer("confirmed")}
-          >
-            Authenticate
-          </button>
-        </div>
-      </div>
-    );
-  }
+  if (prompt) return <Prompt {...prompt} />;
   if (presence === "active" || !privacyCover) return null;
   return (
     <div
@@ -56,18 +58,28 @@ const styles = {
     display: "grid",
     placeItems: "center",
   },
+  scrim: { background: "rgb(0 0 0 / 0.55)" },
   prompt: {
-    padding: 16,
-    borderRadius: 14,
+    display: "grid",
+    gridTemplateColumns: "136px 136px",
+    columnGap: 8,
+    padding: "24px 16px 8px",
+    borderRadius: 20,
     background: "white",
-    font: "16px system-ui, sans-serif",
+    color: "#1c2b31",
+    font: "14px system-ui, sans-serif",
     textAlign: "center",
   },
+  words: { gridColumn: "span 2", margin: "0 0 16px" },
+  reason: { display: "block", marginBottom: 6, fontSize: 17 },
   button: {
-    minWidth: 64,
     minHeight: 44,
-    margin: 4,
-    padding: "0 14px",
+    border: 0,
+    borderRadius: 22,
     font: "inherit",
+    cursor: "pointer",
   },
+  cancel: { background: "#e6eaec", color: "inherit", fontWeight: 600 },
+  confirm: { background: "#1c2b31", color: "white", fontWeight: 600 },
+  fault: { background: "none", color: "#55666d" },
 } satisfies Record<string, CSSProperties>;

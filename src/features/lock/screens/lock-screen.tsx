@@ -6,19 +6,14 @@ import { Button } from "../../../components/button";
 import { Text } from "../../../components/text";
 import { useAnnouncement } from "../../../components/use-announcement";
 import { useDevice } from "../../../core/device-context";
+import { size } from "../../../theme/metrics";
 import { Curtain } from "../components/curtain";
 import { usePasscodeWatch } from "../components/use-passcode-watch";
-import type { PromptOutcome } from "../domain/lock-machine";
+import { PROMPT_TROUBLE } from "../domain/prompt-trouble";
 import { useLock } from "../store/lock-store";
 import { NoPasscodeScreen } from "./no-passcode-screen";
 
 const TITLE = "Macule is locked";
-
-const TROUBLE: Partial<Record<PromptOutcome, string>> = {
-  failed: "The phone couldn't confirm that it's you. Try again.",
-  "locked-out":
-    "Too many attempts. Wait a moment, or lock the phone and open it with its passcode, then try again.",
-};
 
 export function LockScreen() {
   const { authenticator } = useDevice();
@@ -36,38 +31,32 @@ export function LockScreen() {
       outcome === "failed" &&
       !(await authenticator.hasPasscode().catch(() => true));
     if (lacksPasscode) setHasPasscode(false);
-    else setTrouble(TROUBLE[outcome]);
+    else setTrouble(PROMPT_TROUBLE[outcome]);
   }
 
   if (!hasPasscode) {
     return <NoPasscodeScreen onPasscodeSet={() => setHasPasscode(true)} />;
   }
   return (
-    <Curtain
-      above={
-        trouble !== undefined && (
-          <Banner look="warning" message={trouble} style={styles.trouble} />
-        )
-      }
-      below={
-        <>
-          <Text role="heading" variant="section">
-            {TITLE}
-          </Text>
-          <Button
-            label="Unlock"
-            look="filled"
-            icon={LockOpen}
-            onPress={unlock}
-            style={styles.unlock}
-          />
-        </>
-      }
-    />
+    <Curtain>
+      <Text role="heading" variant="title">
+        {TITLE}
+      </Text>
+      <Button
+        label="Unlock"
+        look="filled"
+        icon={LockOpen}
+        onPress={unlock}
+        style={styles.unlock}
+      />
+      {trouble !== undefined && (
+        <Banner look="warning" message={trouble} style={styles.trouble} />
+      )}
+    </Curtain>
   );
 }
 
 const styles = StyleSheet.create({
-  trouble: { alignSelf: "stretch" },
-  unlock: { minWidth: 200 },
+  unlock: { minWidth: 212, minHeight: size.field },
+  trouble: { width: "100%", maxWidth: 420 },
 });

@@ -1,3 +1,5 @@
+import { useToast } from "../../../components/overlay/use-toast";
+import { PROMPT_TROUBLE } from "../domain/prompt-trouble";
 import { useLock } from "./lock-store";
 
 /**
@@ -6,5 +8,11 @@ import { useLock } from "./lock-store";
  */
 export function useOwnerCheck(): (reason: string) => Promise<boolean> {
   const { askOwner } = useLock();
-  return async (reason) => (await askOwner(reason)) === "confirmed";
+  const toast = useToast();
+  return async (reason) => {
+    const outcome = await askOwner(reason);
+    const trouble = PROMPT_TROUBLE[outcome];
+    if (trouble) toast(trouble);
+    return outcome === "confirmed";
+  };
 }

@@ -1,0 +1,55 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Keyboard, Text, View } from "react-native";
+import { createStore } from "zustand/vanilla";
+import { createNodeDevice } from "../../../../test/node-device";
+import { openTestLibrary } from "../../../../test/test-library";
+import { DeviceProvider } from "../../../core/device-context";
+import { changeSettings } from "../../../core/library/edits/settings-edits";
+import { LibraryProvider } from "../../../core/library/hooks/use-library";
+import { LockGate } from "../components/lock-gate";
+
+test("on a phone the lock also takes the Back button and the keyboard", async () => {
+  const presence = createStore(() => "active");
+  const backListeners = new Set();
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+  const { device, library } = await openTestLibrary(
+    createNodeDevice({
+      presence: { current: presence.getState, subscribe: presence.subscribe },
+      buttons: {
+        onBack(listener) {
+          backListeners.add(listener);
+          return () => backListeners.delete(listener);
+        },
+      },
+    }),
+  );
+  await changeSettings(library, { lockTimeoutSec: 0 });
+  render(
+    <DeviceProvider value={device}>
+      <LibraryProvider value={library}>
+        <LockGate>
+          <Text>P-01</Text>
+        </LockGate>
+      </LibraryProvider>
+    </DeviceProvider>,
+    { wrapper: View },
+  );
+  const mounted = () =>
+    screen.queryByText("P-01", { includeHiddenElements: true });
+  expect(mounted()).toBeNull();
+
+  await act(async () => fireEvent.press(screen.getByLabelText("Unlock")));
+  expect(screen.getByText("P-01")).toBeVisible();
+  expect(backListeners.size).toBe(0);
+
+  dismiss.mockClear();
+  await act(async () => presence.setState("background"));
+  expect(screen.queryByText("P-01")).toBeNull();
+  expect(dismiss).not.toHaveBeenCalled();
+
+  await act(async () => presence.setState("active"));
+  expect(screen.queryByText("P-01")).toBeNull();
+  expect(mounted()).not.toBeNull();
+  expect(backListeners.size).toBe(1);
+  expect(dismiss).toHaveBeenCalled();
+});
