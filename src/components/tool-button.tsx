@@ -27,12 +27,19 @@ export function ToolButton({
   ...props
 }: Props) {
   const palette = usePalette();
-  const ink = danger ? "danger" : on ? "onAction" : "main";
+  const ink = danger ? "danger" : on ? "action" : "main";
   return (
     <Touchable
       aria-label={label}
       aria-checked={on}
-      style={[styles.tool, on && { backgroundColor: palette.action }, style]}
+      style={[
+        styles.tool,
+        on && {
+          backgroundColor: palette.selected,
+          borderColor: palette.action,
+        },
+        style,
+      ]}
       {...props}
     >
       <Glyph icon={icon} color={ink} />
@@ -52,5 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.tight + space.hair,
     paddingTop: space.hair,
     borderRadius: corner.field,
+    borderWidth: 1,
+    borderColor: "transparent",
   },
 });

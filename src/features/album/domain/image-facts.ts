@@ -2,7 +2,7 @@ import { opticsName } from "../../../core/library/image-kind";
 import type { FiledImage } from "../../../core/library/library-store";
 import { dotted } from "../../../core/text/dotted";
 import { formatBytes } from "../../../core/text/quantities";
-import { whenTaken } from "./image-wording";
+import { whenTaken, zoomName } from "./image-wording";
 
 export function imageFacts(image: FiledImage): Record<string, string> {
   return {
@@ -14,6 +14,6 @@ export function imageFacts(image: FiledImage): Record<string, string> {
       `${image.width} × ${image.height} pixels`,
       formatBytes(image.byteSize),
     ),
-    Zoom: image.zoom.replace("x", "×"),
+    Zoom: zoomName(image),
   };
 }

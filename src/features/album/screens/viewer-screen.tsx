@@ -17,7 +17,7 @@ import { ZoomablePhoto } from "../../../components/zoomable-photo";
 import { useLibraryQuery } from "../../../core/library/hooks/use-library-query";
 import { opticsName } from "../../../core/library/image-kind";
 import { dotted } from "../../../core/text/dotted";
-import { size, space } from "../../../theme/metrics";
+import { space } from "../../../theme/metrics";
 import { ViewerTools } from "../components/viewer-tools";
 import { readSeries } from "../data/read-series";
 import { imageName, whenTaken } from "../domain/image-wording";
@@ -76,14 +76,14 @@ function Viewer({ image, images, onShow }: Props) {
                   icon={ChevronLeft}
                   disabled={!beside(-1)}
                   onPress={() => stepBy(-1)}
-                  style={[styles.step, styles.earlier]}
+                  edge="left"
                 />
                 <PhotoButton
                   label="Later image"
                   icon={ChevronRight}
                   disabled={!beside(1)}
                   onPress={() => stepBy(1)}
-                  style={[styles.step, styles.later]}
+                  edge="right"
                 />
               </>
             )}
@@ -126,9 +126,6 @@ const styles = StyleSheet.create({
     marginBottom: space.hair,
   },
   fill: { flex: 1 },
-  step: { position: "absolute", top: "50%", marginTop: -size.touch / 2 },
-  earlier: { left: 0 },
-  later: { right: 0 },
   caption: {
     flexDirection: "row",
     alignItems: "center",
