@@ -1,5 +1,6 @@
 import type { Picker } from "../../src/core/device/picker";
 import { blobReader } from "./blob-reader";
+import { pretendDrive } from "./pretend-drive";
 
 function chooseFile(): Promise<File | undefined> {
   const input = Object.assign(document.createElement("input"), {
@@ -22,5 +23,5 @@ export const browserPicker: Picker = {
       release: async () => {},
     };
   },
-  pickFolder: async () => null,
+  pickFolder: async () => pretendDrive,
 };

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { Panes } from "../../../components/panes";
+import { Text } from "../../../components/text";
+import { CountTable } from "./count-table";
+import { FileCard } from "./file-card";
+import { FindingList } from "./finding-list";
+import { Topic } from "./topic";
+import type { ExportResult } from "./use-export";
+
+function describe(result: ExportResult) {
+  switch (result.status) {
+    case "unshared":
+      return {
+        title: "Your export is ready",
+        message:
+          "Share it to a computer, a drive or your clinic's storage. A copy left on this phone is no backup.",
+      };
+    case "offered":
+      return {
+        title: "Did the file arrive?",
+        message:
+          "Macule can't tell. Look for it where you sent it, then confirm here, and its images will count as exported.",
+      };
+    case "arrived":
+      return {
+        title: "Export finished",
+        message:
+          "Its images now count as exported. Keep the password somewhere other than this phone.",
+      };
+    case "in folder":
+      return {
+        title: "Export finished",
+        message: `It is in “${result.folderName}”. If that folder is on this phone, move the file off it: a copy left here is no backup.`,
+      };
+  }
+}
+
+interface Props {
+  readonly result: ExportResult;
+  readonly footer: ReactNode;
+}
+
+export function ExportOutcome({ result, footer }: Props) {
+  const { name, byteSize, createdAt, counts, findings } = result.file;
+  return (
+    <Panes
+      choices={
+        <>
+          <FileCard name={name} size={byteSize} createdAt={createdAt} />
+          <CountTable columns={[["In file", counts]]} />
+          <Text variant="caption" color="muted">
+            The whole file was read back and checked.
+          </Text>
+        </>
+      }
+      summary={
+        <>
+          <Topic {...describe(result)} announced />
+          <FindingList findings={findings} />
+        </>
+      }
+      footer={footer}
+    />
+  );
+}

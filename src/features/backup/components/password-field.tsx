@@ -1,0 +1,51 @@
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../components/button";
+import { FieldFrame } from "../../../components/form/field-frame";
+import { Input, type InputProps } from "../../../components/form/input";
+import { size, space } from "../../../theme/metrics";
+
+interface Props extends Omit<InputProps, "onFocus" | "onBlur"> {
+  readonly note?: string;
+  readonly error?: string;
+  readonly shown: boolean;
+  /** Absent on a field that follows another's button. */
+  readonly onShow?: (shown: boolean) => void;
+}
+
+export function PasswordField({ note, error, shown, onShow, ...input }: Props) {
+  return (
+    <FieldFrame label={input.label} note={note} error={error}>
+      {(focus) => (
+        <View style={styles.field}>
+          <Input
+            secureTextEntry={!shown}
+            autoCapitalize="none"
+            smartInsertDelete={false}
+            invalid={Boolean(error)}
+            style={styles.input}
+            {...input}
+            {...focus}
+          />
+          {onShow && (
+            <Button
+              label={shown ? "Hide password" : "Show password"}
+              look="plain"
+              icon={shown ? EyeOff : Eye}
+              iconOnly
+              onPress={() => onShow(!shown)}
+              style={styles.toggle}
+            />
+          )}
+        </View>
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { justifyContent: "center" },
+  input: { paddingRight: size.touch + space.tight },
+  toggle: { position: "absolute", right: space.hair },
+});
