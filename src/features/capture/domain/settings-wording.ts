@@ -21,10 +21,11 @@ export function zoomText(zoom: Zoom): string {
   return zoom === "2x" ? "2×" : "1×";
 }
 
-/** "+0.7 · 5200 K · 2×". */
+/** "+0.7 EV · 5200 K · 2×". */
 export function settingsText(settings: CameraSettings): string {
+  const { exposureBias } = settings;
   return dotted(
-    exposureText(settings.exposureBias),
+    exposureBias === null ? AUTO : `${exposureText(exposureBias)} EV`,
     whiteBalanceText(settings.whiteBalanceKelvin),
     settings.zoom === "2x" && zoomText(settings.zoom),
   );

@@ -1,0 +1,17 @@
+import { Overlay } from "../../../components/overlay/overlay";
+import { LesionEditor } from "../../body-map/components/lesion-editor";
+
+interface Props {
+  readonly patientId: string;
+  readonly onSaved: (lesionId: string) => void;
+  readonly onClose: () => void;
+}
+
+/** Adds a lesion without leaving the batch's screen. */
+export function NewLesion(props: Props) {
+  return (
+    <Overlay>
+      <LesionEditor {...props} />
+    </Overlay>
+  );
+}

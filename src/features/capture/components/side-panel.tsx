@@ -1,0 +1,46 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Appear } from "../../../components/appear";
+import { Button } from "../../../components/button";
+import { useBackButton } from "../../../components/cover";
+import { Text } from "../../../components/text";
+import { useAnnouncement } from "../../../components/use-announcement";
+import { useSetting } from "../../../core/library/hooks/use-library";
+import { size, space } from "../../../theme/metrics";
+
+interface Props {
+  readonly title: string;
+  readonly wide?: boolean;
+  readonly onClose: () => void;
+  readonly children: ReactNode;
+}
+
+/** Slides in beside the live preview, in the tool rail's place. */
+export function SidePanel({ title, wide, onClose, children }: Props) {
+  const onRight = useSetting("shutterOnLeft");
+  useBackButton(onClose);
+  useAnnouncement(title);
+  return (
+    <Appear
+      role="region"
+      aria-label={title}
+      from={{ x: onRight ? size.touch : -size.touch }}
+      style={[styles.panel, wide && styles.wide]}
+    >
+      <View style={styles.bar}>
+        <Button label="Close" icon={X} iconOnly onPress={onClose} />
+        <Text role="heading" variant="section">
+          {title}
+        </Text>
+      </View>
+      {children}
+    </Appear>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { width: 208, gap: space.small, paddingVertical: space.small },
+  wide: { width: "68%", minWidth: 476, gap: space.tight, paddingBottom: 0 },
+  bar: { flexDirection: "row", alignItems: "center", gap: space.medium },
+});
