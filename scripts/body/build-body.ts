@@ -1,9 +1,6 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import type { Vector3 } from "three";
-import {
-  REGION_TABLE,
-  type RegionKey,
-} from "../../src/features/body-map/domain/region-table";
+import { REGION_TABLE } from "../../src/features/body-map/domain/region-table";
 import {
   regionNamed,
   REGIONS,
@@ -25,23 +22,20 @@ const { vertices } = human;
 const normals = vertexNormals(human);
 const twins = mirrorTwins(human);
 const patches = leftHalf(human, normals);
-const keys = mendRegions(
-  patches,
-  patches.map((patch) => namePatch(patch, human)),
-);
 
 const regionOn = (side: Side, key: string) =>
   regionNamed(key) ?? regionNamed(`${side} ${key}`)!;
 const flat = (points: readonly Vector3[]) =>
   points.flatMap((point) => [...point]);
 
-function facet(corners: readonly number[], side: Side, key: RegionKey) {
+function facet(corners: readonly number[], side: Side, patch: number) {
   const points = corners.map((vertex) => vertices[vertex]!);
   return {
     corners,
     points,
     centre: meanOf(points),
-    region: REGIONS.indexOf(regionOn(side, key)),
+    side,
+    patch,
   };
 }
 
@@ -52,12 +46,8 @@ const { ordered, boxes } = buildBoxTree(
       [a!, b!, c!],
       [a!, c!, d!],
     ].flatMap((corners) => [
-      facet(corners, "left", keys[patch]!),
-      facet(
-        corners.map((vertex) => twins[vertex]!).reverse(),
-        "right",
-        keys[patch]!,
-      ),
+      facet(corners, "left", patch),
+      facet(corners.map((vertex) => twins[vertex]!).reverse(), "right", patch),
     ]),
   ),
 );
@@ -70,11 +60,21 @@ const openness = vertices.map((point, vertex) =>
   opennessAt(surface, point, normals[vertex]!),
 );
 
+// The inside of the mouth and of the eye sockets must count for next to nothing.
+const exposed = patches.map((patch) => ({
+  ...patch,
+  area: patch.area * openness[patch.corners[0]!]! ** 2,
+}));
+const keys = mendRegions(
+  exposed,
+  patches.map((patch) => namePatch(patch, human)),
+);
+
 const centres = Object.keys(REGION_TABLE).flatMap((key) => {
   const { x, y, z } = regionCentre(
     { vertices, openness },
-    patches.filter((_, patch) => keys[patch] === key),
-    patches.filter((_, patch) => keys[patch] !== key),
+    exposed.filter((_, patch) => keys[patch] === key),
+    exposed.filter((_, patch) => keys[patch] !== key),
     regionOn("left", key).side === null,
   );
   return [
@@ -102,7 +102,11 @@ write("skin.json", {
   normals: hex(Int8Array.from(flat(normals), times(PACKING.normal))),
   openness: hex(Uint8Array.from(openness, times(PACKING.openness))),
   triangles: hex(surface.triangles),
-  regions: hex(Uint8Array.from(ordered, ({ region }) => region)),
+  regions: hex(
+    Uint8Array.from(ordered, ({ side, patch }) =>
+      REGIONS.indexOf(regionOn(side, keys[patch]!)),
+    ),
+  ),
   boxes: hex(Int16Array.from(boxes, times(PACKING.metres))),
 });
 console.log(

@@ -2,7 +2,7 @@ import { Vector3 } from "three";
 import type { Patch } from "./left-half";
 
 /** How far a centre will move, in metres, to get from a closed fold to open skin. */
-const WORTH_OF_OPENNESS = 0.04;
+const WORTH_OF_OPENNESS = 0.06;
 
 interface Mesh {
   readonly vertices: readonly Vector3[];
@@ -18,11 +18,9 @@ export function regionCentre(
 ): Vector3 {
   const middle = new Vector3();
   let total = 0;
-  for (const { centre, area, corners } of inside) {
-    // The inside of the mouth and of the eye sockets counts for next to nothing.
-    const weight = area * openness[corners[0]!]! ** 2;
-    middle.addScaledVector(centre, weight);
-    total += weight;
+  for (const { centre, area } of inside) {
+    middle.addScaledVector(centre, area);
+    total += area;
   }
   middle.divideScalar(total);
 

@@ -13,15 +13,24 @@ const FINGERS = [
 ] as const;
 const ARMPIT = new Vector3(0.165, 0.44, 0.015);
 
+function nameFinger({ centre, bone }: Patch, { joint }: Human) {
+  const finger = Number(/^finger(\d)/.exec(bone)?.[1]);
+  if (!finger) return null;
+  // A finger starts at its web, past the knuckle. The thumb's first bone lies inside the hand.
+  const first = finger === 1 ? 2 : 1;
+  const { along } = onLimb(
+    centre,
+    joint(`finger${finger}-${first}.L`),
+    joint(`finger${finger}-${first + 1}.L`),
+  );
+  return along > 0.2 ? FINGERS[finger - 1] : null;
+}
+
 function nameBelowElbow(
-  { centre, normal, bone }: Patch,
+  { centre, normal }: Patch,
   { joint }: Human,
   crook: Vector3,
 ): RegionKey {
-  // The thumb's first bone lies inside the hand.
-  const finger = /^finger(?!1-1)(\d)/.exec(bone);
-  if (finger) return FINGERS[Number(finger[1]) - 1]!;
-
   const wrist = joint("wrist.L");
   const palmward = new Triangle(
     wrist,
@@ -61,6 +70,6 @@ export function nameArm(patch: Patch, human: Human): RegionKey | null {
   const towardsJoint = (end: Vector3) => end.clone().sub(elbow).normalize();
   const crook = towardsJoint(shoulder).add(towardsJoint(wrist)).normalize();
   if (onLimb(centre, elbow, wrist).along > 0.16)
-    return nameBelowElbow(patch, human, crook);
+    return nameFinger(patch, human) ?? nameBelowElbow(patch, human, crook);
   return normal.dot(crook) > 0.2 ? "antecubital fossa" : "posterior elbow";
 }

@@ -4,7 +4,7 @@ import type { Human } from "../makehuman";
 import { aspectAt, onLimb } from "./limb";
 
 const TOES = ["great", "second", "third", "fourth", "fifth"] as const;
-const GLUTEAL_FOLD_Y = -0.04;
+const GLUTEAL_FOLD_Y = -0.03;
 
 function nameFoot(
   { centre: { x, y, z }, normal, bone }: Patch,
@@ -31,7 +31,7 @@ export function nameLeg(patch: Patch, human: Human): RegionKey | null {
   // In front, the thigh rises outwards along the groin's crease.
   const top =
     z > 0.03
-      ? Math.min(0.01, GLUTEAL_FOLD_Y + (x - 0.02) * 0.7)
+      ? Math.min(0.025, GLUTEAL_FOLD_Y + (x - 0.02) * 0.7)
       : GLUTEAL_FOLD_Y;
   if (y > top || (x < 0.018 && y > -0.07)) return null;
 

@@ -58,7 +58,7 @@ export const REGION_TABLE = {
   "volar wrist": { part: "wrist", also: "inner" },
   "dorsal wrist": { part: "wrist", behind, also: "outer" },
   palm: { part: "hand", noun: "palm", also: "palmar" },
-  "dorsum of hand": { part: "hand", behind, also: "dorsal knuckles" },
+  "dorsum of hand": { part: "hand", also: "dorsal knuckles" },
   thumb: { part: "hand", noun: "thumb", also: "thumbnail" },
   "index finger": { part: "hand", noun: "finger", also: "fingernail" },
   "middle finger": { part: "hand", noun: "finger", also: "fingernail" },
