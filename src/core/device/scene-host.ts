@@ -1,11 +1,13 @@
 import type { ComponentType, ReactNode } from "react";
 
 export interface SceneHostProps {
-  /** A @react-three/fiber scene. */
+  /** A @react-three/fiber scene. No React context reaches it from outside. */
   readonly children: ReactNode;
-  /** Called when the canvas can't start. */
-  readonly onUnavailable: () => void;
 }
 
-/** A 3D canvas that fills its parent and draws only on change. */
+/**
+ * A transparent 3D canvas that fills its parent and draws only on change, with
+ * an orthographic camera and no tone mapping. If it can't start, it throws to
+ * the nearest error boundary.
+ */
 export type SceneHost = ComponentType<SceneHostProps>;
