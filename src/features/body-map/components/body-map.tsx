@@ -1,5 +1,6 @@
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import type { StyleProp, ViewStyle } from "react-native";
 import type { Lesion } from "../../../core/library/records";
+import { BodyPanel } from "./body-panel";
 
 interface Props {
   readonly lesions: readonly Lesion[];
@@ -11,6 +12,15 @@ interface Props {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-export function BodyMap({ style }: Props) {
-  return <View style={style} />;
+/** A patient's lesions on the body. */
+export function BodyMap({ lesions, ...props }: Props) {
+  return (
+    <BodyPanel
+      marks={lesions}
+      // With no other lesion to choose, the rest of the body need not show.
+      closeUp={props.small && !props.onChoose}
+      instead="Everything else works without it."
+      {...props}
+    />
+  );
 }

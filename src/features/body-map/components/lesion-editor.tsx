@@ -57,6 +57,7 @@ function Panes({ editing, ...chart }: PanesProps) {
         chosenId={DRAFT_ID}
         closeUp
         onPlace={place}
+        instead="Choose the site from the list instead."
         style={styles.body}
       />
       <View style={styles.fields}>

@@ -34,7 +34,7 @@ export function LesionFields({ editing, onOpenList }: Props) {
           look={submitted ? "danger" : "info"}
           message={
             (submitted && reading.siteProblem) ||
-            "Tap the body where the lesion is. Drag to turn it, and pinch to zoom."
+            "Tap the lesion's site on the body. Drag to turn, pinch to zoom."
           }
           style={styles.hint}
         />

@@ -12,6 +12,7 @@ import type { Site } from "../../../core/library/records";
 import { siteName } from "../../../core/library/site-name";
 import { space } from "../../../theme/metrics";
 import { centreOf } from "../domain/region-centres";
+import { markedSide } from "../domain/sides";
 import { searchRegions } from "../domain/site-search";
 
 interface Props {
@@ -89,6 +90,10 @@ export function SiteChooser({ onChoose, onClose }: Props) {
             key={search}
             data={sites}
             numColumns={2}
+            // A midline site takes a whole row, so that left and right keep to their columns.
+            overrideItemLayout={(layout, site) => {
+              layout.span = markedSide(site) ? 1 : 2;
+            }}
             keyExtractor={siteName}
             keyboardShouldPersistTaps="handled"
             renderItem={({ item }) => (

@@ -21,18 +21,19 @@ export function cornersOf(
 }
 
 /**
- * The triangle with the least distance. `toBox` gives the least that anything
- * in the box at that offset can have, which rules out nearly all of them.
+ * The triangle with the least distance under `limit`. `toBox` gives the least
+ * that anything in the box at that offset can have, which rules out nearly all.
  * `toCorners` measures `corners`, and leaves its point in `candidate`.
  */
 function findLeast(
   surface: Surface,
+  limit: number,
   toBox: (offset: number) => number,
   toCorners: () => number,
 ): SurfacePoint | null {
   const boxCount = surface.boxes.length / 6;
   const point = new Vector3();
-  let least = Infinity;
+  let least = limit;
   let found = -1;
 
   function visit(box: number, first: number, end: number) {
@@ -62,7 +63,11 @@ function findLeast(
 }
 
 /** Where the ray first meets the outside of the skin. */
-export function firstHit(surface: Surface, ray: Ray): SurfacePoint | null {
+export function firstHit(
+  surface: Surface,
+  ray: Ray,
+  within = Infinity,
+): SurfacePoint | null {
   const { boxes } = surface;
   const { x, y, z } = ray.origin;
   // A ray along an axis would otherwise multiply zero by infinity.
@@ -75,6 +80,7 @@ export function firstHit(surface: Surface, ray: Ray): SurfacePoint | null {
 
   return findLeast(
     surface,
+    within,
     (at) => {
       const enters = Math.max(
         0,
@@ -105,6 +111,7 @@ export function nearestPoint(
   const { x, y, z } = point;
   return findLeast(
     surface,
+    Infinity,
     (at) =>
       Math.max(0, boxes[at]! - x, x - boxes[at + 3]!) ** 2 +
       Math.max(0, boxes[at + 1]! - y, y - boxes[at + 4]!) ** 2 +
