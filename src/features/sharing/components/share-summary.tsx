@@ -11,10 +11,7 @@ import { createNamer } from "../domain/file-names";
 import { FORMATS, type ShareChoices } from "../domain/share-choices";
 import { estimateBytes } from "../domain/share-limits";
 import { lesionsName, patientLabels } from "../domain/share-wording";
-import { ScrollingPanel } from "./scrolling-panel";
 import { ThumbnailStrip } from "./thumbnail-strip";
-
-const PATIENTS_NAMED = 4;
 
 interface Props {
   readonly images: readonly FiledImage[];
@@ -23,15 +20,12 @@ interface Props {
 
 export function ShareSummary({ images, choices: { format, asZip } }: Props) {
   const patients = patientLabels(images);
-  const unnamed = patients.length - PATIENTS_NAMED;
-  const whose =
-    patients.slice(0, PATIENTS_NAMED).join(", ") +
-    (unnamed > 0 ? ` and ${countOf(unnamed, "other")}` : "");
+  const mixed = patients.length > 1;
   const example =
     images[0] && createNamer(FORMATS[format].extension)(images[0]);
   return (
-    <ScrollingPanel>
-      {patients.length > 1 && (
+    <>
+      {mixed && (
         <Banner
           look="warning"
           message={`These images are of ${countOf(patients.length, "patient")}.`}
@@ -46,10 +40,10 @@ export function ShareSummary({ images, choices: { format, asZip } }: Props) {
           )}
         </Text>
         <Text color="second" numberOfLines={2}>
-          {dotted(whose, patients.length === 1 && lesionsName(images))}
+          {dotted(patients.join(", "), !mixed && lesionsName(images))}
         </Text>
       </View>
-      <ThumbnailStrip images={images} />
+      <ThumbnailStrip images={images} maxSide={mixed ? 84 : 128} />
       <View style={styles.example}>
         <Glyph icon={FileImage} size={16} color="muted" />
         <Text
@@ -62,7 +56,7 @@ export function ShareSummary({ images, choices: { format, asZip } }: Props) {
           {example}
         </Text>
       </View>
-    </ScrollingPanel>
+    </>
   );
 }
 

@@ -4,16 +4,17 @@ import { Text } from "../../../components/text";
 import type { Image } from "../../../core/library/records";
 import { formatCount } from "../../../core/text/quantities";
 import { photoColors } from "../../../theme/colors";
-import { size, space } from "../../../theme/metrics";
+import { space } from "../../../theme/metrics";
 
 const SHOWN = 4;
 
 interface Props {
   readonly images: readonly Image[];
+  readonly maxSide: number;
 }
 
 /** The first few images. Where there are more, the last tile counts the rest. */
-export function ThumbnailStrip({ images }: Props) {
+export function ThumbnailStrip({ images, maxSide }: Props) {
   const rest = images.length > SHOWN ? images.length - SHOWN + 1 : 0;
   return (
     <View aria-hidden style={styles.strip}>
@@ -24,7 +25,7 @@ export function ThumbnailStrip({ images }: Props) {
             key={image.id}
             photo={image}
             isUV={image.isUV && !counts}
-            style={styles.tile}
+            style={[styles.tile, { maxWidth: maxSide }]}
           >
             {counts && (
               <View style={styles.scrim}>
@@ -41,13 +42,8 @@ export function ThumbnailStrip({ images }: Props) {
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    flexGrow: 1,
-    minHeight: size.touch,
-    flexDirection: "row",
-    gap: space.small,
-  },
-  tile: { flex: 1 },
+  strip: { flexDirection: "row", alignItems: "flex-start", gap: space.small },
+  tile: { flex: 1, aspectRatio: 1 },
   scrim: {
     position: "absolute",
     inset: 0,

@@ -8,11 +8,11 @@ import type { FiledImage } from "../../../core/library/library-store";
 import { allFinished } from "../../../core/storage/all-finished";
 import { requireRoom } from "../../../core/storage/free-space";
 import { localTimestamp } from "../../../core/time/timestamps";
+import { imageName } from "../../album/domain/image-wording";
 import { createNamer, zipName } from "../domain/file-names";
 import { MalformedImageError } from "../domain/malformed-image";
 import { FORMATS, type ShareChoices } from "../domain/share-choices";
 import { estimateBytes } from "../domain/share-limits";
-import { imageName } from "../domain/share-wording";
 import { encodeForSharing } from "./encode-for-sharing";
 
 // Four JPEGs at a time, or two decoded photos of about 50 MB each. A cancelled

@@ -1,23 +1,13 @@
 import type { FiledImage } from "../../../core/library/library-store";
-import { dotted } from "../../../core/text/dotted";
 import { countOf } from "../../../core/text/quantities";
-import { formatDay, formatTime } from "../../../core/time/display";
-
-/** Enough to find the image in the album. */
-export function imageName(image: FiledImage): string {
-  return dotted(
-    image.patientLabel,
-    image.lesionLabel,
-    `${formatDay(image.capturedAt)}, ${formatTime(image.capturedAt)}`,
-  );
-}
+import { imageName } from "../../album/domain/image-wording";
 
 /** One for each patient, also where two have the same label. */
 export function patientLabels(images: readonly FiledImage[]): string[] {
   const labels = new Map(
     images.map((image) => [image.patientId, image.patientLabel]),
   );
-  return [...labels.values()];
+  return [...labels.values()].sort();
 }
 
 /** The lesion's label where there is only one, or else their count. */

@@ -4,10 +4,10 @@ import {
 } from "@react-navigation/native";
 import Images from "lucide-react-native/icons/images";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/button";
 import { Notice } from "../../../components/notice";
 import { Page } from "../../../components/page";
+import { Panes } from "../../../components/panes";
 import { RecordPage } from "../../../components/record-page";
 import { useDevice } from "../../../core/device-context";
 import { changeSettings } from "../../../core/library/edits/settings-edits";
@@ -18,8 +18,7 @@ import {
 import { useLibraryQuery } from "../../../core/library/hooks/use-library-query";
 import type { FiledImage } from "../../../core/library/library-store";
 import { formatCount } from "../../../core/text/quantities";
-import { space } from "../../../theme/metrics";
-import { ChoicesPanel } from "../components/choices-panel";
+import { ChoiceFields } from "../components/choice-fields";
 import { ShareActions } from "../components/share-actions";
 import { ShareSummary } from "../components/share-summary";
 import { useShare } from "../data/use-share";
@@ -53,17 +52,17 @@ function ShareForm({ images, canEncodeHeic }: FormProps) {
 
   return (
     <Page title="Share">
-      <View style={styles.panes}>
-        <View style={styles.pane}>
-          <ChoicesPanel
+      <Panes
+        choices={
+          <ChoiceFields
             choices={choices}
             canEncodeHeic={canEncodeHeic}
             disabled={busy}
             onChange={choose}
           />
-        </View>
-        <View style={styles.pane}>
-          <ShareSummary images={images} choices={choices} />
+        }
+        summary={<ShareSummary images={images} choices={choices} />}
+        footer={
           <ShareActions
             phase={phase}
             imageCount={images.length}
@@ -72,8 +71,8 @@ function ShareForm({ images, canEncodeHeic }: FormProps) {
             onShare={() => start(choices)}
             onCancel={reset}
           />
-        </View>
-      </View>
+        }
+      />
     </Page>
   );
 }
@@ -128,13 +127,3 @@ export function ShareScreen({
     <ShareSelection imageIds={imageIds} />
   );
 }
-
-const styles = StyleSheet.create({
-  panes: {
-    flex: 1,
-    flexDirection: "row",
-    gap: space.gutter,
-    marginBottom: space.medium,
-  },
-  pane: { flex: 1, gap: space.small },
-});

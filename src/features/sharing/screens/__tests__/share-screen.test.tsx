@@ -135,7 +135,7 @@ test("a damaged image is named, and left out only if the user says so", async ()
   const { library, device, images, offered, cleanedUp } = await openShare(2);
   await device.files.write(library.paths.image(images[1].filePath), []);
   await press("Share files");
-  await shows(/^P-01 · Forearm 1 · .*2026, 0?9:01/);
+  await shows(/^P-01 · Forearm 1 · .*2026 · 0?9:01/);
   await press("Cancel");
   await cleanedUp();
   expect(offered).toEqual([]);

@@ -4,7 +4,6 @@ import { SwitchRow } from "../../../components/switch-row";
 import { Text } from "../../../components/text";
 import { space } from "../../../theme/metrics";
 import { FORMATS, type ShareChoices } from "../domain/share-choices";
-import { ScrollingPanel } from "./scrolling-panel";
 
 const FORMAT_ORDER = ["png", "heic", "jpeg"] as const;
 
@@ -26,14 +25,14 @@ interface Props {
   readonly onChange: (change: Partial<ShareChoices>) => void;
 }
 
-export function ChoicesPanel({
+export function ChoiceFields({
   choices,
   canEncodeHeic,
   disabled,
   onChange,
 }: Props) {
   return (
-    <ScrollingPanel>
+    <>
       <View style={styles.format}>
         <RadioGroup
           label="Format"
@@ -60,12 +59,12 @@ export function ChoicesPanel({
       />
       <SwitchRow
         label="Include metadata"
-        hint="Capture date, zoom and UV flag. Location is never included."
+        hint={"Capture date, zoom and UV flag.\nLocation is never included."}
         on={choices.withMetadata}
         disabled={disabled}
         onChange={(withMetadata) => onChange({ withMetadata })}
       />
-    </ScrollingPanel>
+    </>
   );
 }
 
