@@ -16,7 +16,8 @@ type Named = Pick<FiledImage, "lesionLabel" | "lesionNumber" | "capturedAt">;
 const printable = (text: string) =>
   [...text].filter((character) => !UNPRINTABLE.test(character)).join("");
 
-function safeLabel(label: string): string {
+/** Part of a name: on its own it may be empty, or one that Windows reserves. */
+export function safeLabel(label: string): string {
   const whole = printable(label).replace(/\s+/g, " ").replace(UNSAFE, "-");
   return (
     printable(whole.normalize("NFD").slice(0, MAX_LABEL_LENGTH))
