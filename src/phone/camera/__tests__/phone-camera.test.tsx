@@ -1,0 +1,78 @@
+import { act, render } from "@testing-library/react-native";
+import { useEffect } from "react";
+import { createCameraDouble } from "../../../../test/phone/vision-camera-double";
+import { createPhoneCamera } from "../phone-camera";
+
+const AUTO = {
+  focusPosition: null,
+  exposureBias: null,
+  whiteBalanceKelvin: null,
+  tint: null,
+};
+
+/** Lays itself out in a parent of 400 by 300. */
+function NativePreview({ style, hybridRef, onLayout }) {
+  useEffect(() => {
+    const scale = 1 - (2 * parseFloat(style.inset)) / 100;
+    hybridRef({ createMeteringPoint: (x, y) => ({ x, y }) });
+    onLayout({
+      nativeEvent: { layout: { width: 400 * scale, height: 300 * scale } },
+    });
+  });
+  return null;
+}
+
+const cameraOn = (double) =>
+  createPhoneCamera(
+    () => ({ ...double, NativePreview, callback: (plain) => plain }),
+    () => {},
+  );
+
+const finish = () => act(() => jest.runAllTimersAsync());
+
+it.each([
+  ["1x", { x: 0, y: 300 }],
+  ["2x", { x: 200, y: 450 }],
+])(
+  "at %s, finds a tap on the preview's corner in the frame",
+  async (zoom, inFrame) => {
+    jest.useFakeTimers();
+    const double = createCameraDouble("ios");
+    const { Preview } = cameraOn(double);
+    const onReady = jest.fn();
+    const { unmount } = render(
+      <Preview
+        active
+        settings={{ ...AUTO, zoom }}
+        onReady={onReady}
+        onError={() => {}}
+      />,
+    );
+    await finish();
+
+    void onReady.mock.lastCall[0].focusAt({ x: 0, y: 1 });
+    await finish();
+    expect(double.controller.focusTo.mock.lastCall[0]).toEqual(inFrame);
+
+    unmount();
+    await finish();
+    expect(double.session.isRunning).toBe(false);
+  },
+);
+
+it.each([
+  ["not-determined", true, 1],
+  ["authorized", true, 0],
+  ["denied", false, 0],
+  ["restricted", false, 0],
+])(
+  "with permission %s, answers %s after %d questions",
+  async (cameraPermissionStatus, granted, questions) => {
+    const library = {
+      cameraPermissionStatus,
+      requestCameraPermission: jest.fn(async () => true),
+    };
+    expect(await cameraOn({ library }).requestPermission()).toBe(granted);
+    expect(library.requestCameraPermission).toHaveBeenCalledTimes(questions);
+  },
+);

@@ -1,0 +1,110 @@
+import { pause } from "../../src/phone/camera/waiting";
+import { androidControls, iosControls } from "./lens-doubles";
+
+const MP12 = { width: 4032, height: 3024 };
+const MP24 = { width: 5712, height: 4284 };
+const MP48 = { width: 8064, height: 6048 };
+
+/** react-native-vision-camera with its habits on each platform. It runs on timers. */
+export function createCameraDouble(platform: "ios" | "android", options = {}) {
+  const world = {
+    photosTaken: 0,
+    photosHeld: 0,
+    /** In dim light an iPhone gives 24 MP for 48, prepared or not. */
+    isDim: false,
+    photoOrientation: "up",
+    outputs: [],
+    started: () => {},
+    turnScreen: (_: string) => {},
+  };
+
+  const setter = (set) =>
+    jest.fn(async (...args) => {
+      if (!session.isRunning) throw new Error("Camera is not active");
+      await pause(30);
+      set(...args);
+    });
+  const controls = (platform === "ios" ? iosControls : androidControls)(
+    setter,
+    options,
+  );
+  const { controller } = controls;
+  controller.focusTo = setter(() => {});
+  controller.device.getSupportedResolutions = () => [MP12, MP48, MP24];
+
+  async function become(isRunning: boolean) {
+    if (session.isRunning === isRunning) return;
+    const change = pause(100).then(() => {
+      session.isRunning = isRunning;
+      if (isRunning) world.started();
+      else controls.forget();
+    });
+    // Android answers at once, before its camera has changed.
+    if (platform === "ios") await change;
+  }
+
+  const subscription = { remove() {} };
+  const session = {
+    isRunning: false,
+    start: jest.fn(() => become(true)),
+    stop: () => become(false),
+    configure: jest.fn(async (connections) =>
+      connections.map(() => controller),
+    ),
+    addOnErrorListener: () => subscription,
+    addOnInterruptionEndedListener: () => subscription,
+    addOnStartedListener(listener) {
+      world.started = listener;
+      return subscription;
+    },
+  };
+
+  function createPhotoOutput({ targetResolution, qualityPrioritization }) {
+    let isPrepared = platform === "android";
+    const output = {
+      outputOrientation: "up",
+      prepareSettings: setter(() => (isPrepared = true)),
+      capturePhoto: jest.fn(async (settings) => {
+        if ("enableDistortionCorrection" in settings)
+          throw new Error("Not supported");
+        await pause(200);
+        if (!session.isRunning) throw new Error("Camera is closed");
+        if (world.photosHeld++ >= 4) await new Promise(() => {});
+        const givesAll =
+          isPrepared && qualityPrioritization === "quality" && !world.isDim;
+        const bytes = Uint8Array.of(0xff, 0xd8, ++world.photosTaken);
+        return {
+          ...(targetResolution === MP48 && !givesAll ? MP24 : targetResolution),
+          orientation: world.photoOrientation,
+          getFileDataAsync: async () => bytes.buffer,
+          dispose() {
+            world.photosHeld--;
+            bytes.fill(0);
+          },
+        };
+      }),
+    };
+    world.outputs.push(output);
+    return output;
+  }
+
+  const library = {
+    createPhotoOutput,
+    createPreviewOutput: () => ({}),
+    createCameraSession: async () => session,
+    createDeviceFactory: async () => ({
+      getDefaultCamera: (position) =>
+        position === "back" ? controller.device : undefined,
+    }),
+    createOrientationManager: (source) => ({
+      stopOrientationUpdates() {},
+      startOrientationUpdates(listener) {
+        world.turnScreen = listener;
+        // Flat over skin, gravity says portrait.
+        listener(source === "interface" ? "left" : "up");
+      },
+    }),
+  };
+
+  return { ...controls, library, session, world };
+}
