@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#ECFEFF</color>
+    <color name="action">#0E7490</color>
+</resources>
