@@ -32,6 +32,11 @@
         display: flex;
         height: 100%;
       }
+      /* On a phone a covered screen keeps its layout, and so its lists keep their place. */
+      #app [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #panel {
         display: none;
       }
