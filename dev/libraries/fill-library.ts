@@ -2,6 +2,7 @@ import type { Device } from "../../src/core/device/device";
 import { changeSettings } from "../../src/core/library/edits/settings-edits";
 import type { Library } from "../../src/core/library/library";
 import { openLibrary } from "../../src/core/library/open-library";
+import { refreshSnapshot } from "../../src/features/recovery/data/daily-snapshot";
 import { fillDemo } from "./demo-library";
 import { fillGenerated } from "./generated-library";
 
@@ -22,6 +23,7 @@ export async function fillLibrary(device: Device, name: string) {
   if ((await library.records.countPatients({})) === 0) {
     await fill(library);
     await changeSettings(library, { disclaimerSeen: true, lockEnabled: false });
+    await refreshSnapshot(library);
   }
   await library.close();
 }

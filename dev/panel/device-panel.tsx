@@ -45,6 +45,7 @@ export function DevicePanel() {
       <Section title="App">
         <button onClick={phone.forceQuit}>Force-quit</button>
         <button onClick={phone.reboot}>Reboot</button>
+        <button onClick={phone.damageDatabase}>Damage the database</button>
         <button onClick={() => phone.wipe()}>Wipe</button>
         <button onClick={() => phone.wipe("demo")}>
           Wipe, then demo library

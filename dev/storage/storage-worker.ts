@@ -10,12 +10,12 @@ const soleCopy = new Promise<void>((granted) => {
   void navigator.locks.request("storage", () => new Promise(() => granted()));
 });
 
-const databaseFiles: FileSystemSyncAccessHandle[] = [];
+const databaseFiles = new Map<Path, FileSystemSyncAccessHandle>();
 
 const sql = loadSqlite().then((sqlite3) =>
   createWasmSql(sqlite3, async (path) => {
     const file = await openForWriting(path);
-    databaseFiles.push(file);
+    databaseFiles.set(path, file);
     return file;
   }),
 );
@@ -58,8 +58,15 @@ const storage = {
   openDatabase: async (options: SqlOpenOptions) =>
     proxy(await (await sql).open(options)),
 
+  damageDatabase() {
+    const [, file] =
+      [...databaseFiles].findLast(([path]) => path.endsWith("library.db")) ??
+      [];
+    file?.write(new Uint8Array(64), { at: 100 });
+  },
+
   async wipe() {
-    for (const file of databaseFiles) file.close();
+    for (const file of databaseFiles.values()) file.close();
     await Promise.all((await list("")).map(remove));
   },
 };

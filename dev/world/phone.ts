@@ -40,6 +40,11 @@ export const phone = {
     phone.forceQuit();
   },
 
+  async damageDatabase() {
+    await storage.damageDatabase();
+    phone.forceQuit();
+  },
+
   /** Uninstalls, keys included, and starts again empty or with a made-up library. */
   async wipe(library?: string) {
     await storage.wipe();

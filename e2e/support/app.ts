@@ -33,7 +33,9 @@ export class App {
     );
   }
 
-  async restart(how: "forceQuit" | "reboot" | "wipe" = "forceQuit") {
+  async restart(
+    how: "forceQuit" | "reboot" | "wipe" | "damageDatabase" = "forceQuit",
+  ) {
     const loaded = this.page.waitForEvent("load");
     await this.page.evaluate(
       (name) => void setTimeout(() => window.phone[name]()),

@@ -40,6 +40,7 @@ export function Navigator() {
         <Stack.Screen name="Album" component={screens.Album} />
         <Stack.Screen name="Compare" component={screens.Compare} />
         <Stack.Screen name="Share" component={screens.Share} />
+        <Stack.Screen name="FoundPhotos" component={screens.FoundPhotos} />
         <Stack.Screen name="Settings" component={screens.Settings} />
         <Stack.Screen name="Export" component={screens.Export} />
         <Stack.Screen name="Import" component={screens.Import} />

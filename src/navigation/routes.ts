@@ -16,6 +16,7 @@ export type Routes = {
     pairs: readonly (readonly [leftImageId: string, rightImageId: string])[];
   };
   Share: { imageIds: readonly string[] };
+  FoundPhotos: undefined;
   Settings: undefined;
   Export: undefined;
   Import: { checkOnly?: boolean };

@@ -53,6 +53,11 @@ export const screens = {
     async () =>
       (await import("../features/sharing/screens/share-screen")).ShareScreen,
   ),
+  FoundPhotos: deferred(
+    async () =>
+      (await import("../features/recovery/screens/found-photos-screen"))
+        .FoundPhotosScreen,
+  ),
   Settings: deferred(
     async () =>
       (await import("../features/settings/screens/settings-screen"))

@@ -3,7 +3,7 @@ import { outdatingSnapshot, type Edit, type Plan } from "../edit";
 import { newFilePath, type FileArea } from "./file-area";
 import type { Origin } from "./sealing";
 
-/** One commit notes the names for this many photos. */
+/** Each commit notes twice as many names as the last, up to this many. */
 const NAMES_PER_NOTE = 64;
 
 /** Photos staged in the library's folder, which no row names until `commit`. */
@@ -29,9 +29,8 @@ export function beginIntake(
       used += 1;
       return spare;
     }
-    const fresh = Array.from({ length: NAMES_PER_NOTE }, () =>
-      newFilePath(device),
-    );
+    const length = Math.min(noted.length + 1, NAMES_PER_NOTE);
+    const fresh = Array.from({ length }, () => newFilePath(device));
     await loose.hold(fresh, "import");
     noted.push(...fresh);
     return nextName();

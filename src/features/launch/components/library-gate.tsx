@@ -1,42 +1,36 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { useEffect, useState, type ReactNode } from "react";
-import { Button } from "../../../components/button";
+import type { ReactNode } from "react";
+import { deferred } from "../../../components/deferred";
 import { Ground } from "../../../components/ground";
-import { Notice } from "../../../components/notice";
 import { Waiting } from "../../../components/waiting";
-import { useDevice } from "../../../core/device-context";
 import { LibraryProvider } from "../../../core/library/hooks/use-library";
-import { openLibrary, type Opening } from "../../../core/library/open-library";
+import { NoPasscodeScreen } from "../../lock/screens/no-passcode-screen";
+import { DailySnapshot } from "../../recovery/data/daily-snapshot";
+import { DiscardedShotsProvider } from "./discarded-shots";
+import { useOpening } from "./use-opening";
+
+const Recovery = deferred(
+  async () => (await import("../../recovery/components/recovery")).Recovery,
+);
 
 export function LibraryGate({ children }: { readonly children: ReactNode }) {
-  const device = useDevice();
-  const [opening, setOpening] = useState<Opening | null>(null);
-  useEffect(() => {
-    if (opening === null) void openLibrary(device).then(setOpening);
-  }, [device, opening]);
-
-  if (opening?.status === "open") {
+  const { opening, reopen } = useOpening();
+  if (opening === null) {
     return (
-      <LibraryProvider value={opening.library}>{children}</LibraryProvider>
+      <Ground>
+        <Waiting label="Opening the library…" />
+      </Ground>
     );
   }
+  if (opening.status === "needs-passcode")
+    return <NoPasscodeScreen onPasscodeSet={reopen} />;
+  if (opening.status !== "open")
+    return <Recovery problem={opening} onRetry={reopen} />;
   return (
-    <Ground>
-      {opening === null ? (
-        <Waiting label="Opening the library…" />
-      ) : (
-        <Notice
-          icon={CircleAlert}
-          title="Couldn't open the library"
-          message="Nothing was changed."
-        >
-          <Button
-            label="Retry"
-            look="filled"
-            onPress={() => setOpening(null)}
-          />
-        </Notice>
-      )}
-    </Ground>
+    <LibraryProvider value={opening.library}>
+      <DiscardedShotsProvider count={opening.discardedShots}>
+        {children}
+      </DiscardedShotsProvider>
+      <DailySnapshot />
+    </LibraryProvider>
   );
 }

@@ -1,5 +1,3 @@
-import { useState } from "react";
-import { Button } from "../../../components/button";
 import { useConfirm } from "../../../components/overlay/use-confirm";
 import { useToast } from "../../../components/overlay/use-toast";
 import { useAction } from "../../../components/use-action";
@@ -7,11 +5,9 @@ import { existing } from "../../../core/library/edit";
 import { moveImages } from "../../../core/library/edits/image-edits";
 import { useLibrary } from "../../../core/library/hooks/use-library";
 import type { Lesion, Patient } from "../../../core/library/records";
-import { siteName } from "../../../core/library/site-name";
 import { countOf } from "../../../core/text/quantities";
-import { PatientChooser } from "../../patients/components/patient-chooser";
-import { fullIdentity, sourcesOf } from "../domain/move-wording";
-import { LesionChooser } from "./lesion-chooser";
+import { destinationOf, sourcesOf } from "../domain/move-wording";
+import { DestinationChooser } from "./destination-chooser";
 
 interface Props {
   readonly imageIds: readonly string[];
@@ -23,7 +19,7 @@ interface Props {
 
 export function MoveImagesDialog({
   imageIds,
-  patient: first,
+  patient,
   onMoved,
   onClose,
 }: Props) {
@@ -31,7 +27,6 @@ export function MoveImagesDialog({
   const confirm = useConfirm();
   const toast = useToast();
   const { run } = useAction();
-  const [patient, setPatient] = useState(first);
 
   async function moveTo(lesion: Lesion) {
     const owner = existing(
@@ -50,7 +45,7 @@ export function MoveImagesDialog({
     );
     const confirmed = await confirm({
       title: `Move ${count} to another ${changesPatient ? "patient" : "lesion"}?`,
-      message: `From: ${sourcesOf(moving)}\nTo: ${lesion.label} of ${fullIdentity(owner)}\nSite: ${siteName(lesion)}`,
+      message: `From: ${sourcesOf(moving)}\n${destinationOf(lesion, owner)}`,
       action: "Move",
     });
     if (!confirmed) return;
@@ -59,25 +54,10 @@ export function MoveImagesDialog({
     onMoved();
   }
 
-  if (!patient)
-    return (
-      <PatientChooser
-        title="Move to which patient?"
-        onChoose={setPatient}
-        onClose={onClose}
-      />
-    );
   return (
-    <LesionChooser
-      title={`Move to a lesion of ${patient.label}`}
-      patientId={patient.id}
-      action={
-        <Button
-          label="Another patient"
-          look="plain"
-          onPress={() => setPatient(null)}
-        />
-      }
+    <DestinationChooser
+      verb="Move to"
+      patient={patient}
       onChoose={(lesion) =>
         run("Couldn't move the images", () => moveTo(lesion))
       }

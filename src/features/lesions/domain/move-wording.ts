@@ -1,5 +1,6 @@
 import type { FiledImage } from "../../../core/library/library-store";
-import type { PatientDetails } from "../../../core/library/records";
+import type { Lesion, PatientDetails } from "../../../core/library/records";
+import { siteName } from "../../../core/library/site-name";
 import { dotted } from "../../../core/text/dotted";
 import { countOf } from "../../../core/text/quantities";
 
@@ -13,6 +14,10 @@ export function fullIdentity({
 }: PatientDetails): string {
   const rest = dotted(name, recordNumber);
   return rest ? `${label} (${rest})` : label;
+}
+
+export function destinationOf(lesion: Lesion, owner: PatientDetails): string {
+  return `To: ${lesion.label} of ${fullIdentity(owner)}\nSite: ${siteName(lesion)}`;
 }
 
 export function sourcesOf(images: readonly FiledImage[]): string {

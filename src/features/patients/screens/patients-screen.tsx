@@ -16,6 +16,8 @@ import { useCompact } from "../../../components/use-compact";
 import { useToday } from "../../../core/time/use-today";
 import { space } from "../../../theme/metrics";
 import { UnexportedNote } from "../../backup/components/unexported-note";
+import { DiscardedShotsBanner } from "../../launch/components/discarded-shots";
+import { FoundPhotosBanner } from "../../recovery/components/found-photos-banner";
 import { PatientList } from "../components/patient-list";
 
 export function PatientsScreen() {
@@ -61,6 +63,10 @@ export function PatientsScreen() {
         </>
       }
     >
+      <View style={styles.banners}>
+        <DiscardedShotsBanner />
+        <FoundPhotosBanner />
+      </View>
       <PatientList
         filter={{ search, dueBy: dueOnly ? today : undefined }}
         onPress={({ id }) => navigate("PatientDetail", { patientId: id })}
@@ -91,5 +97,6 @@ export function PatientsScreen() {
 
 const styles = StyleSheet.create({
   search: { flex: 1.5 },
+  banners: { gap: space.tight },
   footer: { alignItems: "center", paddingVertical: space.tight },
 });

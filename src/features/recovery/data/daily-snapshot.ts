@@ -20,7 +20,8 @@ export function refreshSnapshot(library: Library): Promise<void> {
   });
 }
 
-export function useDailySnapshot(): void {
+/** Draws nothing. While mounted, takes a snapshot whenever one is due. */
+export function DailySnapshot() {
   const library = useLibrary();
   const today = useToday();
   const last = useSetting("lastSnapshotAt");
@@ -33,4 +34,5 @@ export function useDailySnapshot(): void {
     );
     return () => clearTimeout(timer);
   }, [library, last, today]);
+  return null;
 }
