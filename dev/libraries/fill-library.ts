@@ -5,10 +5,12 @@ import { openLibrary } from "../../src/core/library/open-library";
 import { refreshSnapshot } from "../../src/features/recovery/data/daily-snapshot";
 import { fillDemo } from "./demo-library";
 import { fillGenerated } from "./generated-library";
+import { fillManyLesions } from "./many-lesions";
 
 const LIBRARIES: Record<string, (library: Library) => Promise<void>> = {
   empty: async () => {},
   demo: fillDemo,
+  lesions: fillManyLesions,
   small: (library) => fillGenerated(library, 200),
   large: (library) => fillGenerated(library, 2000),
 };

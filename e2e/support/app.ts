@@ -20,7 +20,9 @@ export class App {
   }
 
   /** Starts on Patients, with the lock off. */
-  async open(library: "empty" | "demo" | "small" | "large" = "empty") {
+  async open(
+    library: "empty" | "demo" | "lesions" | "small" | "large" = "empty",
+  ) {
     await this.page.goto(`/?library=${library}`);
     await expect(this.heading("Patients")).toBeVisible({ timeout: 90_000 });
   }
