@@ -2,7 +2,13 @@ import { opticsName } from "../../../core/library/image-kind";
 import type { FiledImage } from "../../../core/library/library-store";
 import { dotted } from "../../../core/text/dotted";
 import { formatBytes } from "../../../core/text/quantities";
-import { whenTaken, zoomName } from "./image-wording";
+import {
+  exposureText,
+  focusText,
+  whiteBalanceText,
+  zoomText,
+} from "../../capture/domain/settings-wording";
+import { whenTaken } from "./image-wording";
 
 export function imageFacts(image: FiledImage): Record<string, string> {
   return {
@@ -14,6 +20,12 @@ export function imageFacts(image: FiledImage): Record<string, string> {
       `${image.width} × ${image.height} pixels`,
       formatBytes(image.byteSize),
     ),
-    Zoom: zoomName(image),
+    Zoom: zoomText(image.zoom),
+    Focus: dotted(
+      focusText(image.focusPosition),
+      image.focusByHand && "set by hand",
+    ),
+    Exposure: exposureText(image.exposureBias),
+    "White balance": whiteBalanceText(image.whiteBalanceKelvin),
   };
 }

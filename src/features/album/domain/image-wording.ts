@@ -9,10 +9,6 @@ export function whenTaken({ capturedAt }: Image): string {
   return dotted(formatDay(capturedAt), formatTime(capturedAt));
 }
 
-export function zoomName({ zoom }: Image): string {
-  return zoom.replace("x", "×");
-}
-
 /** What a screen reader says of an image. */
 export function imageName(image: FiledImage): string {
   return dotted(

@@ -12,12 +12,9 @@ import type { FiledImage } from "../../../core/library/library-store";
 import { dotted } from "../../../core/text/dotted";
 import { palettes } from "../../../theme/colors";
 import { corner, space } from "../../../theme/metrics";
-import {
-  imageName,
-  whenTaken,
-  zoomName,
-} from "../../album/domain/image-wording";
+import { imageName, whenTaken } from "../../album/domain/image-wording";
 import type { Series } from "../../album/domain/series";
+import { zoomText } from "../../capture/domain/settings-wording";
 import { stepFrom } from "../domain/stepping";
 import { ImageChooser } from "./image-chooser";
 
@@ -35,7 +32,7 @@ export function SideCaption({ label, series, other, onPick, style }: Props) {
   const [choosing, setChoosing] = useState(false);
   // Left unsaid, a change of zoom would pass for a change in the lesion.
   const optics = dotted(
-    image.zoom !== other.zoom && zoomName(image),
+    image.zoom !== other.zoom && zoomText(image.zoom),
     opticsName(image),
   );
   useAnnouncement(imageName(image));
