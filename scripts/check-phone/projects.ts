@@ -15,6 +15,7 @@ export function checkAutolinking(): void {
   const linked = (JSON.parse(run("react-native", "config")) as Autolinking)
     .dependencies;
   const isNative = (name: string) =>
+    name !== "react-native" &&
     readdirSync(`node_modules/${name}`).some((file) =>
       file.endsWith(".podspec"),
     );
