@@ -9,6 +9,8 @@ export function createOpSqliteDouble(
   const engine = createWasmSql(globalThis.sqlite3, disk.openFile);
   const sqlite = {
     openCount: 0,
+    /** "0" with no key, and once a page has failed its authentication. */
+    cipherStatus,
     isSQLCipher: () => isSQLCipher,
 
     open({ location, name, encryptionKey }) {
@@ -20,9 +22,8 @@ export function createOpSqliteDouble(
       });
       sqlite.openCount++;
       return {
+        executeSync: () => ({ rows: [{ cipher_status: sqlite.cipherStatus }] }),
         async execute(sql, params) {
-          if (sql === "PRAGMA cipher_status")
-            return { rows: [{ cipher_status: cipherStatus }] };
           return { rows: await (await connection).query(sql, params) };
         },
         close() {

@@ -14,6 +14,21 @@ type Database = OpSqlite.DB;
 
 const UNENCRYPTED = "The database would not be encrypted";
 
+function cipherWorks(database: Database): boolean {
+  // It reads nothing from the disk, so it needn't leave the JavaScript thread.
+  const { rows } = database.executeSync("PRAGMA cipher_status");
+  return Number(rows[0]?.cipher_status) === 1;
+}
+
+/**
+ * SQLCipher reads a page that fails its authentication as zeros. That call may
+ * even succeed, with a long value cut short, and later ones say "out of memory".
+ */
+function requireUndamaged(database: Database) {
+  if (!cipherWorks(database))
+    throw new Error("database disk image is malformed");
+}
+
 /** op-sqlite writes plaintext, and says nothing, if built without SQLCipher or given no key. */
 async function connect(
   sqlite: Sqlite,
@@ -31,8 +46,7 @@ async function connect(
     encryptionKey: `x'${keyHex}'`,
   });
   try {
-    const { rows } = await database.execute("PRAGMA cipher_status");
-    if (Number(rows[0]?.cipher_status) !== 1) throw new Error(UNENCRYPTED);
+    if (!cipherWorks(database)) throw new Error(UNENCRYPTED);
     for (const pragma of pragmas) await database.execute(pragma);
     return database;
   } catch (error) {
@@ -53,6 +67,7 @@ async function commit(database: Database, statements: readonly SqlStatement[]) {
     for (const { sql, runs = [[]] } of statements) {
       for (const params of runs) await database.execute(sql, [...params]);
     }
+    requireUndamaged(database);
     await database.execute("COMMIT");
   } catch (error) {
     // It fails only where SQLite has rolled back already.
@@ -79,8 +94,12 @@ async function openConnection(
     return turns.runExclusive(() =>
       reach(async (locate) => {
         if (closed) throw new Error("The database is closed");
-        database ??= await connect(sqlite, locate(options.path), options);
-        return work(database);
+        const open = (database ??= await connect(
+          sqlite,
+          locate(options.path),
+          options,
+        ));
+        return work(open).finally(() => requireUndamaged(open));
       }),
     );
   }

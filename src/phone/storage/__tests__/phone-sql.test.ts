@@ -1,6 +1,7 @@
 import { createPresenceDouble } from "../../../../test/phone/app-state-double";
 import { createStorageDouble } from "../../../../test/phone/native-files-double";
 import { createOpSqliteDouble } from "../../../../test/phone/op-sqlite-double";
+import { isDatabaseDamage } from "../../../core/library/sql/open-database";
 import { createPhoneFiles } from "../phone-files";
 import { createPhoneSql } from "../phone-sql";
 import { createProtectedGate, FINISHING_MS } from "../storage-gate";
@@ -78,6 +79,24 @@ it("reports a full disk as that, though SQLite has already rolled back", async (
   ).rejects.toThrow("disk is full");
   await transaction(inserting("later"));
   expect(await notes()).toEqual(["later"]);
+});
+
+it("neither returns nor commits anything once a page has failed its authentication", async () => {
+  const device = phone();
+  const { transaction, notes } = await withNotes(device);
+  device.sqlite.cipherStatus = "0";
+  const calls = await Promise.allSettled([
+    notes(),
+    transaction(inserting("a")),
+    transaction(inserting("b", "b")),
+  ]);
+  expect(calls.map(({ reason }) => isDatabaseDamage(reason))).toEqual([
+    true,
+    true,
+    true,
+  ]);
+  device.sqlite.cipherStatus = "1";
+  expect(await notes()).toEqual([]);
 });
 
 describe("on an iPhone that leaves the screen", () => {
