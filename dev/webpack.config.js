@@ -43,7 +43,13 @@ module.exports = (_env, { mode }) => ({
             ["@babel/preset-react", { runtime: "automatic" }],
             ["@babel/preset-typescript", { allowDeclareFields: true }],
           ],
-          plugins: ["react-native-worklets/plugin"],
+          plugins: [
+            [
+              "react-native-worklets/plugin",
+              // A browser has no second runtime to send each worklet's source to.
+              { omitNativeOnlyData: true },
+            ],
+          ],
         },
       },
       { test: /\.(png|ttf)$/, type: "asset/resource" },
