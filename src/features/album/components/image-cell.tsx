@@ -1,7 +1,5 @@
-import Check from "lucide-react-native/icons/check";
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { Glyph } from "../../../components/glyph";
 import { Thumbnail } from "../../../components/photo";
 import { Text } from "../../../components/text";
 import { Touchable } from "../../../components/touchable";
@@ -24,15 +22,21 @@ interface Props extends CellActions {
   readonly selecting: boolean;
 }
 
+interface PhotoProps extends CellActions {
+  readonly image: FiledImage;
+  readonly name: string;
+}
+
 // Apart from the tick, so that Select all draws no photo again.
 const Photo = memo(function Photo({
   image,
+  name,
   onOpen,
   onToggle,
-}: Omit<Props, "selected" | "selecting">) {
+}: PhotoProps) {
   return (
     <Touchable
-      aria-label={`Open ${imageName(image)}`}
+      aria-label={`Open ${name}`}
       onPress={() => onOpen(image)}
       onLongPress={() => onToggle(image)}
       style={styles.fill}
@@ -57,12 +61,13 @@ export const ImageCell = memo(function ImageCell({
   ...props
 }: Props) {
   const { image, onOpen, onToggle } = props;
+  const name = useMemo(() => imageName(image), [image]);
   return (
     <>
-      <Photo {...props} />
+      <Photo name={name} {...props} />
       <Touchable
         role="checkbox"
-        aria-label={imageName(image)}
+        aria-label={name}
         aria-checked={selected}
         onPress={() => onToggle(image)}
         onLongPress={selecting ? () => onOpen(image) : undefined}
@@ -70,7 +75,7 @@ export const ImageCell = memo(function ImageCell({
       >
         {selected && <View style={styles.outline} />}
         <View style={[styles.tick, selected && styles.ticked]}>
-          {selected && <Glyph icon={Check} size={16} color="onAction" />}
+          {selected && <View style={styles.check} />}
         </View>
       </Touchable>
     </>
@@ -110,4 +115,14 @@ const styles = StyleSheet.create({
     backgroundColor: photoColors.scrim,
   },
   ticked: { backgroundColor: palettes.light.action },
+  // Two borders, since Select all would mount an SVG icon in every cell.
+  check: {
+    width: 6,
+    height: 11,
+    marginBottom: space.hair,
+    borderRightWidth: 2,
+    borderBottomWidth: 2,
+    borderColor: photoColors.onPhoto,
+    transform: [{ rotate: "45deg" }],
+  },
 });
