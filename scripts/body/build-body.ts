@@ -72,7 +72,7 @@ const keys = mendRegions(
 
 const centres = Object.keys(REGION_TABLE).flatMap((key) => {
   const { x, y, z } = regionCentre(
-    { vertices, openness },
+    { vertices, normals, openness },
     exposed.filter((_, patch) => keys[patch] === key),
     exposed.filter((_, patch) => keys[patch] !== key),
     regionOn("left", key).side === null,

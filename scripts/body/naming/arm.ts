@@ -23,7 +23,7 @@ function nameFinger({ centre, bone }: Patch, { joint }: Human) {
     joint(`finger${finger}-${first}.L`),
     joint(`finger${finger}-${first + 1}.L`),
   );
-  return along > 0.2 ? FINGERS[finger - 1] : null;
+  return along > (finger === 1 ? 0 : 0.2) ? FINGERS[finger - 1] : null;
 }
 
 function nameBelowElbow(

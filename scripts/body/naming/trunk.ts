@@ -4,7 +4,7 @@ import type { Patch } from "../left-half";
 
 const AXIS_Z = 0.025;
 const RIB_MARGIN_Y = 0.345;
-const ABOVE_NAVEL_Y = 0.222;
+const ABOVE_NAVEL_Y = 0.24;
 const ILIAC_CREST_Y = 0.135;
 
 export function nameTrunk({ centre: { x, y, z } }: Patch): RegionKey {
