@@ -76,13 +76,13 @@ export function BodyScene({ skin, poses, onDrawn }: Props) {
   return (
     <>
       <group ref={lamps}>
-        <hemisphereLight args={[bodyColors.sky, bodyColors.floor, 1.05]} />
+        <hemisphereLight args={[bodyColors.sky, bodyColors.floor, 1.1]} />
         <directionalLight
-          args={[bodyColors.keyLight, 2.2]}
-          position={[-0.55, 0.65, 1]}
+          args={[bodyColors.keyLight, 2.35]}
+          position={[-0.7, 0.6, 1]}
         />
         <directionalLight
-          args={[bodyColors.fillLight, 0.55]}
+          args={[bodyColors.fillLight, 0.6]}
           position={[1, 0, 0.35]}
         />
       </group>

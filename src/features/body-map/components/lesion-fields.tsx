@@ -4,10 +4,12 @@ import { Banner } from "../../../components/banner";
 import { Button } from "../../../components/button";
 import { FormScroll } from "../../../components/form/form-scroll";
 import { TextField } from "../../../components/form/text-field";
+import { Text } from "../../../components/text";
 import { useAnnouncement } from "../../../components/use-announcement";
 import { siteName } from "../../../core/library/site-name";
 import { size, space } from "../../../theme/metrics";
 import { typeStyles } from "../../../theme/type";
+import { coarseName } from "../domain/regions";
 import type { LesionEditing } from "./use-lesion-editing";
 
 interface Props {
@@ -24,7 +26,7 @@ export function LesionFields({ editing, onOpenList }: Props) {
       {draft.site ? (
         <TextField
           label="Site"
-          note="Correct the name if needed"
+          note={coarseName(reading.details ?? draft.site)}
           value={draft.name}
           onChangeText={(name) => setDraft({ ...draft, name })}
           error={submitted || draft.name !== "" ? reading.siteProblem : null}
@@ -50,6 +52,11 @@ export function LesionFields({ editing, onOpenList }: Props) {
       />
       {reading.labelWarning && (
         <Banner look="warning" message={reading.labelWarning} />
+      )}
+      {draft.site && (
+        <Text variant="caption" color="muted">
+          The site's name is approximate. Type over it to correct it.
+        </Text>
       )}
     </FormScroll>
   );

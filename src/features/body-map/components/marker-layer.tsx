@@ -5,7 +5,7 @@ import { Text } from "../../../components/text";
 import { corner, size, space } from "../../../theme/metrics";
 import { usePalette } from "../../../theme/tone";
 import { lensFor, type Frame } from "../domain/lens";
-import { markersInSight, type Mark } from "../domain/markers";
+import { markersInSight, type Mark, type Marker } from "../domain/markers";
 import type { Skin } from "../domain/skin";
 import type { PoseStore } from "../store/pose-store";
 
@@ -21,13 +21,17 @@ const LOOKS = {
 
 interface DiscProps {
   readonly number: number;
-  readonly crowded: boolean;
+  readonly shape: Marker["shape"];
   readonly look: keyof typeof LOOKS;
 }
 
-const Disc = memo(function Disc({ number, crowded, look }: DiscProps) {
+const Disc = memo(function Disc({ number, shape, look }: DiscProps) {
   const palette = usePalette();
   const { ink, ground, edge } = LOOKS[look];
+  const colors = {
+    backgroundColor: palette[ground],
+    borderColor: palette[edge],
+  };
   return (
     <>
       {look === "chosen" && (
@@ -35,13 +39,11 @@ const Disc = memo(function Disc({ number, crowded, look }: DiscProps) {
           <View style={[styles.glow, { backgroundColor: palette.mark }]} />
         </View>
       )}
-      <View
-        style={[
-          crowded ? styles.dot : styles.disc,
-          { backgroundColor: palette[ground], borderColor: palette[edge] },
-        ]}
-      >
-        {!crowded && (
+      {shape === "stack" && (
+        <View style={[styles.disc, styles.beneath, colors]} />
+      )}
+      <View style={[shape === "dot" ? styles.dot : styles.disc, colors]}>
+        {shape !== "dot" && (
           <Text
             variant="label"
             color={ink}
@@ -84,21 +86,21 @@ export function MarkerLayer({
   const unchosen = faint ? "faint" : "plain";
   return (
     <View aria-hidden style={styles.layer}>
-      {markers.map(({ id, number, crowded, x, y }) => (
+      {markers.map(({ id, number, shape, x, y }) => (
         <View
           key={id}
           testID={`marker-${number}`}
           style={[
             styles.marker,
             {
-              zIndex: Number(!crowded) + Number(id === chosenId),
+              zIndex: Number(shape !== "dot") + Number(id === chosenId),
               transform: [{ translateX: x }, { translateY: y }],
             },
           ]}
         >
           <Disc
             number={number}
-            crowded={crowded}
+            shape={shape}
             look={id === chosenId ? "chosen" : unchosen}
           />
         </View>
@@ -127,6 +129,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
     borderWidth: 1.5,
   },
+  beneath: { position: "absolute", top: (size.touch - DISC) / 2 + space.tight },
   dot: { width: DOT, height: DOT, borderRadius: corner.round, borderWidth: 1 },
   halo: {
     position: "absolute",

@@ -28,9 +28,11 @@ const MARKS: Record<ReturnType<typeof whereLeftIs>, readonly SideMark[]> = {
 /** The patient's left and right, as on a radiograph. */
 export function SideMarks({ poses }: { readonly poses: PoseStore }) {
   const palette = usePalette();
+  const left = useStore(poses, whereLeftIs);
+  const sideOn = left === "near" || left === "far";
   return (
-    <View style={styles.row}>
-      {MARKS[useStore(poses, whereLeftIs)].map(([letter, note]) => (
+    <View style={[styles.row, sideOn && styles.together]}>
+      {MARKS[left].map(([letter, note]) => (
         <View
           key={letter}
           accessible
@@ -38,7 +40,7 @@ export function SideMarks({ poses }: { readonly poses: PoseStore }) {
           aria-label={`Patient's ${SIDE_NAMES[letter]}${note ? `, ${note}` : ""}`}
           style={[styles.pill, { backgroundColor: palette.input }]}
         >
-          <Text variant="section">{letter}</Text>
+          <Text variant={note === "far" ? "caption" : "section"}>{letter}</Text>
           {note && (
             <Text variant="caption" color="second">
               {note}
@@ -59,6 +61,12 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     justifyContent: "space-between",
     pointerEvents: "none",
+  },
+  // Apart, each would seem to name the limb next to it.
+  together: {
+    flexDirection: "column",
+    alignItems: "flex-start",
+    gap: space.tight,
   },
   pill: {
     minWidth: PILL,

@@ -12,6 +12,7 @@ import type { Site } from "../../../core/library/records";
 import { siteName } from "../../../core/library/site-name";
 import { space } from "../../../theme/metrics";
 import { centreOf } from "../domain/region-centres";
+import { coarseName } from "../domain/regions";
 import { markedSide } from "../domain/sides";
 import { searchRegions } from "../domain/site-search";
 
@@ -28,7 +29,7 @@ function SiteRow({
   readonly onPress: () => void;
 }) {
   const fine = siteName(site);
-  const coarse = siteName({ ...site, siteDetail: null });
+  const coarse = coarseName(site);
   return (
     <View style={styles.slot}>
       <RowCard

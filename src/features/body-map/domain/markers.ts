@@ -14,11 +14,12 @@ export interface Mark extends Site {
 export interface Marker extends Spot {
   readonly id: string;
   readonly number: number;
-  /** Its number would be unreadable under a neighbour's, until the body is zoomed. */
-  readonly crowded: boolean;
+  /** Until zooming parts them, one too near a disc to be read is a dot, and a disc that hides a dot is a stack. */
+  shape: "disc" | "stack" | "dot";
 }
 
-const READABLE_GAP = 17;
+const READABLE_GAP = 18;
+const HIDING_GAP = 10;
 
 /** The chosen one comes first, and is never crowded out. */
 export function markersInSight(
@@ -28,7 +29,7 @@ export function markersInSight(
   chosenId: string | null,
 ): Marker[] {
   const markers: Marker[] = [];
-  const numbered: Spot[] = [];
+  const discs: Marker[] = [];
   const chosenFirst = [
     ...marks.filter(({ id }) => id === chosenId),
     ...marks.filter(({ id }) => id !== chosenId),
@@ -38,17 +39,16 @@ export function markersInSight(
     const spot = pin && lens.spotOf(pin.point);
     if (!spot || !lens.frames(spot) || !isInSight(skin, pin, lens.toViewer))
       continue;
-    const crowded = numbered.some(
-      (other) => gapBetween(other, spot) < READABLE_GAP,
-    );
-    if (!crowded) numbered.push(spot);
-    markers.push({
+    const over = discs.find((disc) => gapBetween(disc, spot) < READABLE_GAP);
+    const marker: Marker = {
       id: mark.id,
       number: mark.number,
-      x: spot.x,
-      y: spot.y,
-      crowded,
-    });
+      ...spot,
+      shape: over ? "dot" : "disc",
+    };
+    markers.push(marker);
+    if (!over) discs.push(marker);
+    else if (gapBetween(over, spot) < HIDING_GAP) over.shape = "stack";
   }
   return markers;
 }

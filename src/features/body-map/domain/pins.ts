@@ -1,7 +1,12 @@
 import { Ray, Vector3 } from "three";
 import type { Site } from "../../../core/library/records";
 import type { Skin } from "./skin";
-import { cornersOf, firstHit, nearestPoint } from "./surface-search";
+import {
+  cornersOf,
+  firstHit,
+  nearestPoint,
+  type SurfacePoint,
+} from "./surface-search";
 import { EYE_DISTANCE } from "./lens";
 
 /** A site's place on the skin. */
@@ -14,6 +19,14 @@ export interface Pin {
 const OWN_SKIN = 0.008;
 /** A pin on the outline stays in sight until it faces this far away. */
 const PAST_OUTLINE = -0.1;
+
+function normalAt(skin: Skin, { point, triangle }: SurfacePoint): Vector3 {
+  const { a, b, c } = cornersOf({ ...skin, positions: skin.normals }, triangle);
+  return (
+    cornersOf(skin, triangle).getInterpolation(point, a, b, c, new Vector3()) ??
+    a
+  ).normalize();
+}
 
 const pins = new WeakMap<Site, Pin | null>();
 
@@ -28,7 +41,7 @@ export function pinOf(skin: Skin, site: Site): Pin | null {
       site,
       nearest && {
         point: nearest.point,
-        normal: cornersOf(skin, nearest.triangle).getNormal(new Vector3()),
+        normal: normalAt(skin, nearest),
       },
     );
   }

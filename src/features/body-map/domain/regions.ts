@@ -1,4 +1,5 @@
 import type { Site } from "../../../core/library/records";
+import { siteName } from "../../../core/library/site-name";
 import { fold } from "../../../core/text/folding";
 import { REGION_TABLE, type RegionFacts } from "./region-table";
 
@@ -36,6 +37,11 @@ const BY_FINE_NAME = new Map(REGIONS.map((region) => [region.fine, region]));
 
 export function regionNamed(fineName: string): Region | undefined {
   return BY_FINE_NAME.get(fold(fineName));
+}
+
+/** "Left forearm". */
+export function coarseName({ siteRegion }: Site): string {
+  return siteName({ siteRegion, siteDetail: null });
 }
 
 export function siteIn(region: Region, point: readonly number[]): Site {
