@@ -54,7 +54,7 @@ jest.mock("three/webgpu", () => ({
 }));
 
 const FRAME = ["render", "present", "stop ticking"];
-const PATIENT = { timeout: 20_000 };
+const UNHURRIED = { timeout: 20_000 };
 const adapter = {
   async requestDevice() {
     mockGpu.devices.push({ destroy: jest.fn() });
@@ -72,7 +72,7 @@ const layOut = (width = 300) =>
   fireEvent(screen.getByTestId("canvas"), "layout", {
     nativeEvent: { layout: { width, height: 200 } },
   });
-const until = (check) => waitFor(check, PATIENT);
+const until = (check) => waitFor(check, UNHURRIED);
 const framesDrawn = (count) =>
   until(() => expect(mockGpu.calls).toEqual(Array(count).fill(FRAME).flat()));
 
@@ -144,14 +144,14 @@ test("frees a device that arrives after the canvas has gone", async () => {
 
 test("is unavailable without an adapter", async () => {
   start(async () => null);
-  await screen.findByText("Unavailable", {}, PATIENT);
+  await screen.findByText("Unavailable", {}, UNHURRIED);
   expect(mockGpu.renderers).toEqual([]);
 });
 
 test("is unavailable, and frees the device, when the renderer can't start", async () => {
   mockGpu.init.mockRejectedValue(new Error("Out of memory"));
   start();
-  await screen.findByText("Unavailable", {}, PATIENT);
+  await screen.findByText("Unavailable", {}, UNHURRIED);
   expect(mockGpu.devices[0].destroy).toHaveBeenCalled();
 });
 
