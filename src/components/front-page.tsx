@@ -21,7 +21,12 @@ export function FrontPage({ title, caption, actions, children }: Props) {
       <View style={styles.panes}>
         <View style={styles.brand}>
           <Mark size={80} />
-          <Text role="heading" variant="title" style={styles.centred}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="title"
+            style={styles.centred}
+          >
             {title}
           </Text>
           <Text color="second" style={styles.centred}>

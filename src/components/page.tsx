@@ -46,6 +46,7 @@ export function Page({
         <View style={styles.titles}>
           <Text
             role="heading"
+            aria-level={1}
             variant={subtitle ? "section" : "title"}
             numberOfLines={1}
           >

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     marginTop: space.tight,
     marginBottom: space.small,
   },
-  pane: { flex: 1, gap: space.small },
+  pane: { flex: 1, minWidth: 250, gap: space.small },
   body: { flex: 1 },
 });

@@ -15,6 +15,7 @@ import type { LesionSummary } from "../../../core/library/library-store";
 import type { Patient } from "../../../core/library/records";
 import { dotted } from "../../../core/text/dotted";
 import { formatDay } from "../../../core/time/display";
+import { UnsavedBatchBanner } from "../../capture/components/unsaved-batch-banner";
 import { LesionBrowser } from "../../lesions/components/lesion-browser";
 
 interface Props {
@@ -75,6 +76,7 @@ function PatientChart({ patient, lesions }: Props) {
         </>
       }
     >
+      <UnsavedBatchBanner />
       <LesionBrowser
         lesions={lesions}
         chosenId={chosen?.id ?? null}

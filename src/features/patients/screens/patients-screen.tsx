@@ -16,6 +16,7 @@ import { useCompact } from "../../../components/use-compact";
 import { useToday } from "../../../core/time/use-today";
 import { space } from "../../../theme/metrics";
 import { UnexportedNote } from "../../backup/components/unexported-note";
+import { UnsavedBatchBanner } from "../../capture/components/unsaved-batch-banner";
 import { DiscardedShotsBanner } from "../../launch/components/discarded-shots";
 import { FoundPhotosBanner } from "../../recovery/components/found-photos-banner";
 import { PatientList } from "../components/patient-list";
@@ -66,6 +67,7 @@ export function PatientsScreen() {
       <View style={styles.banners}>
         <DiscardedShotsBanner />
         <FoundPhotosBanner />
+        <UnsavedBatchBanner />
       </View>
       <PatientList
         filter={{ search, dueBy: dueOnly ? today : undefined }}
