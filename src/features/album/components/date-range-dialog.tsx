@@ -8,10 +8,9 @@ import { toTypedDate } from "../../../core/time/typed-date";
 import { useToday } from "../../../core/time/use-today";
 import { space } from "../../../theme/metrics";
 import {
-  ANY_DATE,
-  lastDays,
+  isSameRange,
+  presetRanges,
   readTypedRange,
-  RECENT_DAYS,
   type DateRange,
 } from "../domain/date-range";
 
@@ -28,17 +27,8 @@ export function DateRangeDialog({ range, onChoose, onClose }: Props) {
   const [tried, setTried] = useState(false);
   const typed = readTypedRange(from, to);
 
-  const presets = [
-    { label: "Any date", value: ANY_DATE },
-    ...Object.entries(RECENT_DAYS).map(([label, days]) => ({
-      label,
-      value: lastDays(days, today),
-    })),
-  ];
-  const inUse = presets.find(
-    ({ value }) =>
-      value.fromDay === range.fromDay && value.toDay === range.toDay,
-  );
+  const presets = presetRanges(today);
+  const inUse = presets.find(({ value }) => isSameRange(value, range));
 
   return (
     <Dialog

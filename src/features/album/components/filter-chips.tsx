@@ -4,6 +4,7 @@ import { Button } from "../../../components/button";
 import { Chip } from "../../../components/chip";
 import { useLibraryQuery } from "../../../core/library/hooks/use-library-query";
 import type { ImageFilter } from "../../../core/library/library-store";
+import { useToday } from "../../../core/time/use-today";
 import { space } from "../../../theme/metrics";
 import { LesionChooser } from "../../lesions/components/lesion-chooser";
 import { PatientChooser } from "../../patients/components/patient-chooser";
@@ -37,6 +38,7 @@ interface Props {
 
 export function FilterChips({ filter, onChange }: Props) {
   const { patientId, lesionId, isUV } = filter;
+  const today = useToday();
   const [asking, ask] = useState<"patient" | "lesion" | "dates">();
   const close = () => ask(undefined);
   const patient = useLibraryQuery(
@@ -67,7 +69,7 @@ export function FilterChips({ filter, onChange }: Props) {
       />
       <Opener
         name="Dates"
-        value={rangeName(filter)}
+        value={rangeName(filter, today)}
         onPress={() => ask("dates")}
       />
       <Chip

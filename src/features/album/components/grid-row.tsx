@@ -87,6 +87,7 @@ export const GridRow = memo(function GridRow({
                   <ImageCell
                     key={image.id}
                     image={image}
+                    namesPatient={filter.patientId === undefined}
                     selected={isSelected(selection, image.id)}
                     selecting={countSelected(selection, index.total) > 0}
                     {...actions}

@@ -15,25 +15,25 @@ export interface CellActions {
   readonly onToggle: (image: FiledImage) => void;
 }
 
-interface Props extends CellActions {
+interface PhotoProps extends CellActions {
   readonly image: FiledImage;
+  readonly namesPatient: boolean;
+}
+
+interface Props extends PhotoProps {
   readonly selected: boolean;
   /** Once anything is selected, a tap anywhere on the cell selects, and holding opens. */
   readonly selecting: boolean;
-}
-
-interface PhotoProps extends CellActions {
-  readonly image: FiledImage;
-  readonly name: string;
 }
 
 // Apart from the tick, so that Select all draws no photo again.
 const Photo = memo(function Photo({
   image,
   name,
+  namesPatient,
   onOpen,
   onToggle,
-}: PhotoProps) {
+}: PhotoProps & { readonly name: string }) {
   return (
     <Touchable
       aria-label={`Open ${name}`}
@@ -43,9 +43,11 @@ const Photo = memo(function Photo({
     >
       <Thumbnail photo={image} isUV={image.isUV} style={styles.fill}>
         <View style={styles.owner}>
-          <Text variant="label" numberOfLines={1} style={styles.patient}>
-            {image.patientLabel}
-          </Text>
+          {namesPatient && (
+            <Text variant="label" numberOfLines={1} style={styles.patient}>
+              {image.patientLabel}
+            </Text>
+          )}
           <Text variant="caption" numberOfLines={1} style={styles.lesion}>
             {image.lesionLabel}
           </Text>

@@ -7,26 +7,36 @@ import { readTypedDate, type TypedDate } from "../../../core/time/typed-date";
 
 export type DateRange = Pick<ImageFilter, "fromDay" | "toDay">;
 
-export const ANY_DATE: DateRange = { fromDay: undefined, toDay: undefined };
-
-export const RECENT_DAYS = {
-  Today: 1,
-  "Last 7 days": 7,
-  "Last 30 days": 30,
-  "Last 12 months": 365,
-};
-
-/** Today is one of them. */
-export function lastDays(count: number, today: Day): DateRange {
-  return {
+/** A run of recent days includes today. */
+export function presetRanges(
+  today: Day,
+): { label: string; value: DateRange }[] {
+  const lastDays = (count: number) => ({
     fromDay: localDay(subDays(parseISO(today), count - 1)),
     toDay: today,
-  };
+  });
+  return [
+    { label: "Any date", value: { fromDay: undefined, toDay: undefined } },
+    { label: "Today", value: lastDays(1) },
+    { label: "Last 7 days", value: lastDays(7) },
+    { label: "Last 30 days", value: lastDays(30) },
+    { label: "Last 12 months", value: lastDays(365) },
+  ];
 }
 
-export function rangeName({ fromDay, toDay }: DateRange): string | undefined {
+export function isSameRange(a: DateRange, b: DateRange): boolean {
+  return a.fromDay === b.fromDay && a.toDay === b.toDay;
+}
+
+/** Undefined for a range that is open at both ends. */
+export function rangeName(range: DateRange, today: Day): string | undefined {
+  const { fromDay, toDay } = range;
   if (!fromDay) return toDay && `Until ${formatDay(toDay)}`;
   if (!toDay) return `From ${formatDay(fromDay)}`;
+  const preset = presetRanges(today).find(({ value }) =>
+    isSameRange(value, range),
+  );
+  if (preset) return preset.label;
   if (fromDay === toDay) return formatDay(toDay);
   return `${formatDay(fromDay)} – ${formatDay(toDay)}`;
 }

@@ -1,7 +1,6 @@
 import { opticsName } from "../../../core/library/image-kind";
 import type { FiledImage } from "../../../core/library/library-store";
 import { dotted } from "../../../core/text/dotted";
-import { formatBytes } from "../../../core/text/quantities";
 import {
   exposureText,
   focusText,
@@ -16,10 +15,7 @@ export function imageFacts(image: FiledImage): Record<string, string> {
     Lesion: image.lesionLabel,
     Taken: whenTaken(image),
     Kind: dotted(opticsName(image), image.isUV && "UV") || "Not recorded",
-    File: dotted(
-      `${image.width} × ${image.height} pixels`,
-      formatBytes(image.byteSize),
-    ),
+    Resolution: `${image.width} × ${image.height} pixels`,
     Zoom: zoomText(image.zoom),
     Focus: dotted(
       focusText(image.focusPosition),

@@ -1,4 +1,5 @@
 import {
+  useIsFocused,
   useNavigation,
   type StaticScreenProps,
 } from "@react-navigation/native";
@@ -7,6 +8,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/button";
+import { useBackButton } from "../../../components/cover";
 import { Loaded } from "../../../components/loaded";
 import { Notice } from "../../../components/notice";
 import { Page } from "../../../components/page";
@@ -39,6 +41,9 @@ export function AlbumScreen({
   );
 
   const count = countSelected(selection, total);
+  const clear = () => select(NOTHING);
+  useBackButton(clear, useIsFocused() && count > 0);
+
   const bar =
     count > 0
       ? {
@@ -83,7 +88,7 @@ export function AlbumScreen({
           label="Clear"
           look="plain"
           disabled={count === 0}
-          onPress={() => select(NOTHING)}
+          onPress={clear}
           style={styles.link}
         />
       </View>

@@ -18,6 +18,7 @@ import { useLibraryQuery } from "../../../core/library/hooks/use-library-query";
 import { opticsName } from "../../../core/library/image-kind";
 import { dotted } from "../../../core/text/dotted";
 import { space } from "../../../theme/metrics";
+import { FiledUnder } from "../components/filed-under";
 import { ViewerTools } from "../components/viewer-tools";
 import { readSeries } from "../data/read-series";
 import { imageName, whenTaken } from "../domain/image-wording";
@@ -26,15 +27,15 @@ import type { Series } from "../domain/series";
 function Caption({ image, images }: Series) {
   return (
     <View style={styles.caption}>
-      <Text
+      <FiledUnder
+        accessible
         role="heading"
+        aria-label={dotted(image.patientLabel, image.lesionLabel)}
+        image={image}
+        namesPatient
         variant="strong"
-        numberOfLines={1}
-        style={styles.shrinks}
-      >
-        {dotted(image.patientLabel, image.lesionLabel)}
-      </Text>
-      <Text variant="caption" color="second">
+      />
+      <Text variant="caption" color="second" style={styles.whole}>
         {dotted(whenTaken(image), opticsName(image))}
       </Text>
       {image.isUV && <Tag label="UV" look="filled" />}
@@ -133,6 +134,6 @@ const styles = StyleSheet.create({
     minHeight: 30,
     paddingHorizontal: space.tight,
   },
-  shrinks: { flexShrink: 1 },
-  place: { marginLeft: "auto" },
+  whole: { flexShrink: 0 },
+  place: { flexShrink: 0, marginLeft: "auto" },
 });

@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   across: { flexDirection: "row", gap: space.small },
   swapped: { flexDirection: "row-reverse" },
-  panel: { flexGrow: 0, width: "40%", maxWidth: 300 },
+  panel: { flexGrow: 0, width: "43%", maxWidth: 300 },
   controls: { gap: space.small },
 });

@@ -1,8 +1,10 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Button } from "../../../components/button";
+import { Glyph } from "../../../components/glyph";
 import { Tag } from "../../../components/tag";
 import { Text } from "../../../components/text";
 import { Touchable } from "../../../components/touchable";
@@ -12,6 +14,7 @@ import type { FiledImage } from "../../../core/library/library-store";
 import { dotted } from "../../../core/text/dotted";
 import { palettes } from "../../../theme/colors";
 import { corner, space } from "../../../theme/metrics";
+import { FiledUnder } from "../../album/components/filed-under";
 import { imageName, whenTaken } from "../../album/domain/image-wording";
 import type { Series } from "../../album/domain/series";
 import { zoomText } from "../../capture/domain/settings-wording";
@@ -64,21 +67,21 @@ export function SideCaption({ label, series, other, onPick, style }: Props) {
             {whenTaken(image)}
           </Text>
           {image.isUV && <Tag label="UV" look="filled" />}
+          <Glyph icon={ChevronDown} size={14} color="muted" />
         </View>
         <View style={styles.line}>
-          <Text
+          <FiledUnder
+            image={image}
+            namesPatient={image.patientId !== other.patientId}
             variant="caption"
-            color="second"
-            numberOfLines={1}
-            style={styles.shrinks}
-          >
-            {dotted(
-              image.patientId !== other.patientId && image.patientLabel,
-              image.lesionLabel,
-            )}
-          </Text>
+          />
           {optics !== "" && (
-            <Text variant="caption" color="second">{`· ${optics}`}</Text>
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              style={styles.optics}
+            >{`· ${optics}`}</Text>
           )}
         </View>
       </Touchable>
@@ -111,5 +114,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.tight,
   },
+  optics: { flexShrink: 0, maxWidth: "58%" },
   shrinks: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { toTypedDate } from "../../../../core/time/typed-date";
 import { forPatient } from "../album-filter";
-import { lastDays, readTypedRange } from "../date-range";
+import { rangeName, readTypedRange } from "../date-range";
 import { dayAlong, daysIn, indexDays, yearMarks } from "../day-index";
 import { CELL_GAP, gridShape } from "../grid-shape";
 
@@ -57,8 +57,11 @@ describe("a date range", () => {
   const read = (from, to) => readTypedRange(toTypedDate(from), toTypedDate(to));
 
   test("of recent days includes today", () => {
-    expect(lastDays(1, "2028-03-02").fromDay).toBe("2028-03-02");
-    expect(lastDays(7, "2028-03-02").fromDay).toBe("2028-02-25");
+    const today = "2028-03-02";
+    const name = (fromDay) => rangeName({ fromDay, toDay: today }, today);
+    expect(name(today)).toBe("Today");
+    expect(name("2028-02-25")).toBe("Last 7 days");
+    expect(name("2028-02-24")).toMatch(/24.* – .*2028/);
   });
 
   test("may be one day, or open at an end", () => {
