@@ -39,8 +39,13 @@ async function fileAt(path: string, create = false) {
   return (await folderAt(parent, create)).getFileHandle(name, { create });
 }
 
+// Chromium never answers if the handle is garbage-collected while it opens.
+const opening = new Set<FileSystemFileHandle>();
+
 export async function openForWriting(path: string) {
-  return (await fileAt(path, true)).createSyncAccessHandle();
+  const file = await fileAt(path, true);
+  opening.add(file);
+  return file.createSyncAccessHandle().finally(() => opening.delete(file));
 }
 
 export function blobAt(path: string): Promise<File | null> {
