@@ -45,7 +45,7 @@ export function ExportForm({ totals, job, onCreate, onToFolder }: Props) {
             note={`${SHORTEST_PASSWORD} characters or more`}
             value={password}
             error={errors?.password}
-            editable={!busy}
+            job={job}
             returnKeyType="next"
             submitBehavior="submit"
             shown={shown}
@@ -58,7 +58,7 @@ export function ExportForm({ totals, job, onCreate, onToFolder }: Props) {
             label="Confirm password"
             value={confirmation}
             error={errors?.confirmation}
-            editable={!busy}
+            job={job}
             returnKeyType="done"
             shown={shown}
             onChangeText={setConfirmation}
@@ -75,7 +75,7 @@ export function ExportForm({ totals, job, onCreate, onToFolder }: Props) {
           <ExportContents totals={totals} patientIds={patientIds} />
           <Banner
             look="warning"
-            message="The password can't be recovered. Without it, nobody can open the file."
+            message="The password can't be recovered, and the file can't be opened without it."
           />
           <Text color="second">
             A copy left on this phone is no backup. Share the file to another

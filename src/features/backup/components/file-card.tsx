@@ -4,10 +4,10 @@ import { Glyph } from "../../../components/glyph";
 import { Text } from "../../../components/text";
 import { dotted } from "../../../core/text/dotted";
 import { formatBytes } from "../../../core/text/quantities";
-import { formatDay } from "../../../core/time/display";
 import type { Timestamp } from "../../../core/time/timestamps";
 import { corner, space } from "../../../theme/metrics";
 import { usePalette } from "../../../theme/tone";
+import { formatMoment } from "../domain/findings";
 
 interface Props {
   readonly name: string;
@@ -29,7 +29,7 @@ export function FileCard({ name, size, createdAt }: Props) {
         <Text variant="caption" color="muted">
           {dotted(
             size !== null && formatBytes(size),
-            createdAt && `Made on ${formatDay(createdAt)}`,
+            createdAt && formatMoment(createdAt),
           )}
         </Text>
       </View>

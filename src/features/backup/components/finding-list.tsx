@@ -9,7 +9,7 @@ import { formatCount } from "../../../core/text/quantities";
 import { space } from "../../../theme/metrics";
 import type { Finding } from "../domain/findings";
 
-const LINES_IN_PLACE = 5;
+const LINES_IN_PLACE = 3;
 
 function FindingBlock({ title, look, lines }: Finding) {
   const [open, setOpen] = useState(false);

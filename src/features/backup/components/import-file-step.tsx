@@ -66,7 +66,7 @@ export function ImportFileStep({
               label="Password"
               note="The one it was exported with"
               value={password}
-              editable={!busy}
+              job={job}
               returnKeyType="go"
               shown={shown}
               onShow={setShown}

@@ -4,11 +4,10 @@ import { BackButton, Page } from "../../../components/page";
 import { Panes } from "../../../components/panes";
 import { CountTable } from "./count-table";
 import { FileCard } from "./file-card";
-import { FindingList } from "./finding-list";
 import { ImportFileStep } from "./import-file-step";
 import { ImportModeStep } from "./import-mode-step";
 import { JobFooter } from "./job-footer";
-import { Topic } from "./topic";
+import { Outcome } from "./outcome";
 import { useImport } from "./use-import";
 
 interface Props {
@@ -84,10 +83,12 @@ export function ImportFlow({ checkOnly = false, onClose, onImported }: Props) {
       <Panes
         choices={contents}
         summary={
-          <>
-            <Topic title={title} message={summary} announced />
-            <FindingList findings={findings} />
-          </>
+          <Outcome
+            look="finished"
+            title={title}
+            message={summary}
+            findings={findings}
+          />
         }
         footer={
           <JobFooter

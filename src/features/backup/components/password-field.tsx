@@ -5,8 +5,11 @@ import { Button } from "../../../components/button";
 import { FieldFrame } from "../../../components/form/field-frame";
 import { Input, type InputProps } from "../../../components/form/input";
 import { size, space } from "../../../theme/metrics";
+import type { JobState } from "./use-job";
 
-interface Props extends Omit<InputProps, "onFocus" | "onBlur"> {
+interface Props extends Omit<InputProps, "onFocus" | "onBlur" | "editable"> {
+  /** The screen stays lit while it runs, so the password is hidden meanwhile. */
+  readonly job: JobState;
   readonly note?: string;
   readonly error?: string;
   readonly shown: boolean;
@@ -14,13 +17,23 @@ interface Props extends Omit<InputProps, "onFocus" | "onBlur"> {
   readonly onShow?: (shown: boolean) => void;
 }
 
-export function PasswordField({ note, error, shown, onShow, ...input }: Props) {
+export function PasswordField({
+  job,
+  note,
+  error,
+  shown,
+  onShow,
+  ...input
+}: Props) {
+  const busy = job.progress !== null;
   return (
     <FieldFrame label={input.label} note={note} error={error}>
       {(focus) => (
         <View style={styles.field}>
           <Input
-            secureTextEntry={!shown}
+            secureTextEntry={busy || !shown}
+            editable={!busy}
+            onChange={job.forgetFailure}
             autoCapitalize="none"
             smartInsertDelete={false}
             invalid={Boolean(error)}
@@ -28,7 +41,7 @@ export function PasswordField({ note, error, shown, onShow, ...input }: Props) {
             {...input}
             {...focus}
           />
-          {onShow && (
+          {onShow && !busy && (
             <Button
               label={shown ? "Hide password" : "Show password"}
               look="plain"

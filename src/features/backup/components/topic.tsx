@@ -1,24 +1,28 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../../components/text";
-import { useAnnouncement } from "../../../components/use-announcement";
 import { space } from "../../../theme/metrics";
 
 interface Props {
   readonly title: string;
   readonly message: string;
-  /** For the outcome of work that the user has been waiting on. */
-  readonly announced?: boolean;
+  readonly align?: "left" | "center";
 }
 
 /** A heading and its paragraph. */
-export function Topic({ title, message, announced }: Props) {
-  useAnnouncement(announced ? `${title}. ${message}` : null);
+export function Topic({ title, message, align: textAlign = "left" }: Props) {
   return (
     <View style={styles.topic}>
-      <Text role="heading" variant="section">
+      <Text
+        role="heading"
+        variant="section"
+        numberOfLines={2}
+        style={{ textAlign }}
+      >
         {title}
       </Text>
-      <Text color="second">{message}</Text>
+      <Text color="second" style={{ textAlign }}>
+        {message}
+      </Text>
     </View>
   );
 }

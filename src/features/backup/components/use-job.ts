@@ -18,6 +18,8 @@ export interface JobState {
   /** Does the work, unless some is under way. Leaving the screen cancels it. */
   readonly run: (work: (job: Job) => Promise<void>) => Promise<void>;
   readonly cancel: () => void;
+  /** Gives the room back to the buttons, which the keyboard would push out. */
+  readonly forgetFailure: () => void;
 }
 
 export function useJob(): JobState {
@@ -57,5 +59,6 @@ export function useJob(): JobState {
     }
   }
 
-  return { progress, failure, run, cancel };
+  const forgetFailure = () => setFailure(null);
+  return { progress, failure, run, cancel, forgetFailure };
 }

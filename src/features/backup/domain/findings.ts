@@ -1,6 +1,7 @@
 import { dotted } from "../../../core/text/dotted";
 import { countOf } from "../../../core/text/quantities";
 import { formatDay, formatTime } from "../../../core/time/display";
+import type { Timestamp } from "../../../core/time/timestamps";
 import { ownersIn, type Counts } from "./catalogue";
 import type { ListedImage, Manifest } from "./manifest";
 
@@ -22,8 +23,8 @@ export function findingOf(
     : [];
 }
 
-export function whenTaken({ capturedAt }: Pick<ListedImage, "capturedAt">) {
-  return `${formatDay(capturedAt)}, ${formatTime(capturedAt)}`;
+export function formatMoment(moment: Timestamp): string {
+  return `${formatDay(moment)}, ${formatTime(moment)}`;
 }
 
 /** Names an image by patient, lesion and date. */
@@ -31,7 +32,7 @@ export function imageNamer(records: Pick<Manifest, "patients" | "lesions">) {
   const ownerOf = ownersIn(records);
   return (image: Pick<ListedImage, "lesionId" | "capturedAt">) => {
     const { patient, lesion } = ownerOf(image.lesionId);
-    return dotted(patient.label, lesion.label, whenTaken(image));
+    return dotted(patient.label, lesion.label, formatMoment(image.capturedAt));
   };
 }
 

@@ -12,7 +12,7 @@ import {
   type Counts,
   type Surplus,
 } from "./catalogue";
-import { findingOf, listCounts, whenTaken, type Finding } from "./findings";
+import { findingOf, formatMoment, listCounts, type Finding } from "./findings";
 import type { Manifest } from "./manifest";
 import { mergeCharts, type MergedCharts } from "./merge-charts";
 
@@ -52,7 +52,7 @@ function changesOfPatient(
   for (const own of local.images) {
     const image = listed.get(own.id);
     if (image && image.lesionId !== own.lesionId && isNewer(image, own)) {
-      const detail = ` · ${whenTaken(own)}`;
+      const detail = ` · ${formatMoment(own.capturedAt)}`;
       images.push(...describe(own.lesionId, image.lesionId, detail));
     }
   }
@@ -83,7 +83,13 @@ function sharedLabels(local: Records, merged: MergedCharts): string[] {
   });
 }
 
-function replaceWarning({ extra, newer }: Surplus): string {
+function replaceWarning(local: Records, file: Manifest): string {
+  const own = byId(local.images);
+  // Another photo under the same id is no copy of the one that is here.
+  const images = file.images.filter(
+    ({ id, sha256 }) => own.get(id)?.sha256 === sha256,
+  );
+  const { extra, newer } = surplusOf(local, { ...file, images });
   const losses = [
     sumOf(extra) > 0 &&
       `This deletes ${listCounts(extra)} that the export doesn't hold.`,
@@ -122,6 +128,6 @@ export function previewImport(local: Records, file: Manifest): ImportPreview {
       ),
     ],
     replaceWarning:
-      local.patients.length > 0 ? replaceWarning(surplusOf(local, file)) : null,
+      local.patients.length > 0 ? replaceWarning(local, file) : null,
   };
 }

@@ -5,6 +5,10 @@ import { formatCount } from "../../../core/text/quantities";
 const orNull = <T extends z.ZodMiniType>(schema: T) =>
   z._default(z.nullable(schema), null);
 
+// Compiled, a schema is five times as fast on an engine with no JIT.
+const record = <T extends z.core.$ZodLooseShape>(fields: T) =>
+  z.compile(z.object(fields));
+
 const id = z.guid().check(z.toLowerCase());
 const instant = z.iso.datetime({ offset: true });
 const fraction = z.number().check(z.gte(0), z.lte(1));
@@ -36,7 +40,7 @@ export const outlineSchema = z.object({
   images: z.array(z.unknown()),
 });
 
-export const patientSchema = z.object({
+export const patientSchema = record({
   id,
   label,
   name: orNull(line),
@@ -48,7 +52,7 @@ export const patientSchema = z.object({
   updatedAt: z.nullish(instant),
 });
 
-export const lesionSchema = z.object({
+export const lesionSchema = record({
   id,
   patientId: id,
   number: orNull(lesionNumberFrom(1)),
@@ -65,7 +69,7 @@ export const lesionSchema = z.object({
   updatedAt: z.nullish(instant),
 });
 
-export const imageSchema = z.object({
+export const imageSchema = record({
   id,
   lesionId: id,
   capturedAt: instant,

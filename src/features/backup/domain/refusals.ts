@@ -25,6 +25,6 @@ export function adviceFor(error: unknown): string | null {
     return "Choose a .skx file. One from a later version of Macule needs that version.";
   }
   return error instanceof DamagedFileError
-    ? "Check the password, or try another copy of the file."
+    ? "Check the password, or try another copy."
     : null;
 }

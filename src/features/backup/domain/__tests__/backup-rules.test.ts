@@ -70,6 +70,8 @@ describe("the preview of an import", () => {
   });
 
   it("says what Replace would take away", () => {
+    const otherPhoto = { images: [{ ...image, sha256: "1".repeat(64) }] };
+    expect(preview(otherPhoto).replaceWarning).toMatch("This deletes 1 image");
     const older = { patients: [bob], lesions: [back], images: [] };
     expect(preview(older, { lesions: [arm, later(back)] }).replaceWarning).toBe(
       "This deletes 1 patient, 1 lesion and 1 image that the export doesn't hold. Later changes to 1 lesion on this phone will be lost. It can't be undone.",
