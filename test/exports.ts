@@ -1,4 +1,3 @@
-import { createHash } from "node:crypto";
 import { webCrypto } from "../dev/device/web-crypto";
 import type { PickedFolder } from "../src/core/device/picker";
 import type { Library } from "../src/core/library/library";
@@ -8,20 +7,18 @@ import { UNWATCHED } from "../src/features/backup/data/job";
 import { pickedDestination } from "../src/features/backup/data/places";
 import { openExport } from "../src/features/backup/data/read-export";
 import { somePhotoBytes } from "./builders";
+import { PASSWORD, sha256 } from "./forged-exports";
 import { bytesReader } from "./memory-disk";
 import { createNodeDevice } from "./node-device";
 import { openTestLibrary } from "./test-library";
 
-export const PASSWORD = "abcd1234";
+export { PASSWORD };
 
 /** Real, but for one round of PBKDF2, so that a test can open hundreds of files. */
 export const quickCrypto = {
   ...webCrypto,
   pbkdf2: (password, salt) => webCrypto.pbkdf2(password, salt, 1),
 };
-
-export const sha256 = (bytes: Uint8Array) =>
-  createHash("sha256").update(bytes).digest("hex");
 
 export function createMemoryFolder(overrides: Partial<PickedFolder> = {}) {
   const stored = new Map<string, Uint8Array[]>();

@@ -1,7 +1,16 @@
 import { zipSync } from "fflate";
-import { createCipheriv, pbkdf2Sync, randomBytes } from "node:crypto";
+import {
+  createCipheriv,
+  createHash,
+  pbkdf2Sync,
+  randomBytes,
+} from "node:crypto";
 import { aLesion, anImage, aPatient, somePhotoBytes } from "./builders";
-import { PASSWORD, sha256 } from "./exports";
+
+export const PASSWORD = "abcd1234";
+
+export const sha256 = (bytes: Uint8Array) =>
+  createHash("sha256").update(bytes).digest("hex");
 
 /** Seals ZIPs as docs/export-format.md says, with none of the app's code. */
 export function sealZips(
