@@ -26,6 +26,7 @@ export function DiscardChip({ shot }: { readonly shot: Shot }) {
       icon={Trash}
       on={shot.discarded}
       onPress={() => change([shot.id], { discarded: !shot.discarded })}
+      style={styles.snug}
     />
   );
 }
@@ -79,12 +80,13 @@ export function ShotCard({ shot, number, lesion, onInspect, onAssign }: Props) {
         accessibilityHint={filedUnder}
         icon={needsLesion ? TriangleAlert : MapPin}
         onPress={() => onAssign(shot)}
-        style={
+        style={[
+          styles.snug,
           needsLesion && {
             backgroundColor: palette.warningGround,
             borderColor: palette.warning,
-          }
-        }
+          },
+        ]}
       />
       <View style={styles.toggles}>
         <View style={styles.wider}>
@@ -116,5 +118,6 @@ const styles = StyleSheet.create({
   },
   toggles: { flexDirection: "row", gap: space.tight + space.hair },
   wider: { flex: 1 },
-  uv: { minWidth: 60, paddingHorizontal: space.tight },
+  snug: { paddingHorizontal: space.small },
+  uv: { minWidth: 56, paddingHorizontal: space.tight },
 });

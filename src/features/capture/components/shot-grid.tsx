@@ -8,7 +8,7 @@ import { space } from "../../../theme/metrics";
 import type { Batch, Press, Shot } from "../domain/batch";
 import { ShotCard } from "./shot-card";
 
-const NARROWEST_CELL = 200;
+const NARROWEST_CELL = 180;
 
 export type ShotGridRef = FlashListRef<Shot | Press>;
 

@@ -1,11 +1,17 @@
 import History from "lucide-react-native/icons/history";
 import MapPin from "lucide-react-native/icons/map-pin";
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Chip } from "../../../components/chip";
 import { BackButton } from "../../../components/page";
 import { ToolButton } from "../../../components/tool-button";
 import type { Range } from "../../../core/device/camera";
 import { space } from "../../../theme/metrics";
+import { MAX_TEXT_SCALE } from "../../../theme/type";
 import {
   exposureText,
   focusText,
@@ -16,11 +22,8 @@ import type { Capture } from "./use-capture";
 
 const FOCUS: Range = { min: 0, max: 1 };
 
-/** Over an iPhone's whole ±8 EV, a tenth would be less than a point of travel. */
-const usefulExposure = ({ min, max }: Range): Range => ({
-  min: Math.max(min, -3),
-  max: Math.min(max, 3),
-});
+/** The rail's words take this much of its width, and grow with the text size. */
+const WIDTH = { words: 100, rest: 62 };
 
 interface Props {
   readonly capture: Capture;
@@ -29,8 +32,10 @@ interface Props {
 
 export function ToolRail({ capture, onOpen }: Props) {
   const { capabilities, settings, kind, adjust, changeKind } = capture;
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const width = WIDTH.rest + WIDTH.words * Math.max(1, textScale);
   return (
-    <View style={styles.rail}>
+    <View style={[styles.rail, { width }]}>
       <View style={styles.tools}>
         <BackButton />
         <ToolButton
@@ -62,10 +67,7 @@ export function ToolRail({ capture, onOpen }: Props) {
           label="Exposure"
           value={settings.exposureBias}
           format={exposureText}
-          range={
-            capabilities?.exposureBias &&
-            usefulExposure(capabilities.exposureBias)
-          }
+          range={capabilities?.exposureBias}
           step={0.1}
           onChange={(exposureBias) => adjust({ exposureBias })}
         />
@@ -92,7 +94,7 @@ export function ToolRail({ capture, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  rail: { width: 162, paddingVertical: space.small },
+  rail: { paddingVertical: space.small },
   tools: { flexDirection: "row", alignItems: "center", gap: space.hair },
   tool: { flex: 1, paddingHorizontal: 0 },
   sliders: { flexGrow: 1, justifyContent: "center" },

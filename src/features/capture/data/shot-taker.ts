@@ -26,10 +26,24 @@ export interface ShotRequest {
   readonly settings: CameraSettings;
 }
 
-function inTime(photo: Promise<CameraPhoto | null>) {
-  return new Promise<CameraPhoto | null>((resolve) => {
-    const timer = setTimeout(() => resolve(null), CAMERA_PATIENCE_MS);
-    void photo.then(resolve).finally(() => clearTimeout(timer));
+const NOT_DELIVERED = "The camera didn't deliver the photo.";
+
+/** A value rather than a rejection, as it may wait a while for its turn. */
+type Delivery = Promise<CameraPhoto | Refusal>;
+
+function askFor(camera: RunningCamera, settings: CameraSettings): Delivery {
+  return camera
+    .takePhoto(settings)
+    .catch((error: unknown) =>
+      error instanceof Refusal ? error : new Refusal(NOT_DELIVERED),
+    );
+}
+
+function inTime(delivery: Delivery): Delivery {
+  return new Promise((resolve) => {
+    const giveUp = () => resolve(new Refusal(NOT_DELIVERED));
+    const timer = setTimeout(giveUp, CAMERA_PATIENCE_MS);
+    void delivery.then(resolve).finally(() => clearTimeout(timer));
   });
 }
 
@@ -45,11 +59,11 @@ export function createShotTaker({ device, shots }: Library) {
     { patientId, patientLabel, lesionId, kind, settings }: ShotRequest,
   ): Promise<PhotoFile & ImageDetails> {
     const capturedAt = localTimestamp(device.clock.now());
-    const delivery = camera.takePhoto(settings).catch(() => null);
+    const delivery = askFor(camera, settings);
 
     return queue.runExclusive(async () => {
       const photo = await inTime(delivery);
-      if (!photo) throw new Refusal("The camera didn't deliver the photo.");
+      if (photo instanceof Refusal) throw photo;
       const { bytes, ...frame } = await framePhoto(
         device.imageRenderer,
         photo,

@@ -2,6 +2,7 @@ import type { CameraSettings, Zoom } from "../../../core/device/camera";
 import { dotted } from "../../../core/text/dotted";
 
 const AUTO = "Auto";
+const NO_BREAK = "\u00a0";
 
 export function focusText(position: number | null): string {
   return position === null ? AUTO : position.toFixed(2);
@@ -26,7 +27,7 @@ export function settingsText(settings: CameraSettings): string {
   const { exposureBias } = settings;
   return dotted(
     exposureBias === null ? AUTO : `${exposureText(exposureBias)} EV`,
-    whiteBalanceText(settings.whiteBalanceKelvin),
+    whiteBalanceText(settings.whiteBalanceKelvin).replace(" ", NO_BREAK),
     settings.zoom === "2x" && zoomText(settings.zoom),
   );
 }

@@ -4,6 +4,7 @@ import {
   addPatientWithLesion,
   openTestLibrary,
 } from "../../../../../test/test-library";
+import { Refusal } from "../../../../core/errors";
 import { TEMP_FOLDER } from "../../../../core/library/library-paths";
 import { AUTO_SETTINGS } from "../../domain/camera-settings";
 import { createBatchStore } from "../batch-store";
@@ -198,6 +199,15 @@ test("a batch takes no shot of another patient", async () => {
   expect(await press(aPhoto(), { patientId: "other" })).toBeNull();
   expect(now().batch).toBe(before);
   expect(now().failed[0].reason).toMatch("Another patient");
+});
+
+test("the camera's own reason for refusing a photo reaches the user", async () => {
+  const { press, now } = await visit();
+  await press(Promise.reject(new Refusal("Move back a little.")));
+  expect(now()).toMatchObject({
+    batch: null,
+    failed: [{ reason: "Move back a little." }],
+  });
 });
 
 test("a camera that fails or hangs is reported, and the rest can still be saved", async () => {
