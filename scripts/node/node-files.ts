@@ -36,10 +36,19 @@ export async function createFile(path: string): Promise<FileHandle> {
   return fs.open(path, "w");
 }
 
+/** `writeFile` would go back to the event loop after every 512 kB. */
+export async function writeAll(file: FileHandle, parts: readonly Uint8Array[]) {
+  for (const part of parts) {
+    for (let done = 0; done < part.length;) {
+      done += (await file.write(part, done)).bytesWritten;
+    }
+  }
+}
+
 async function openFileWriter(path: string): Promise<ByteWriter> {
   const file = await createFile(path);
   return {
-    write: (bytes) => file.writeFile(bytes),
+    write: (bytes) => writeAll(file, [bytes]),
     close: () => file.sync().finally(() => file.close()),
   };
 }
@@ -61,7 +70,7 @@ export function createNodeFiles(root: string): Files {
         ),
       ),
     write: (path, parts) =>
-      closing(createFile(at(path)), (file) => fs.writeFile(file, parts)),
+      closing(createFile(at(path)), (file) => writeAll(file, parts)),
     async move(from, to) {
       await fs.mkdir(dirname(at(to)), { recursive: true });
       await fs.rename(at(from), at(to));

@@ -17,9 +17,10 @@ import {
 } from "./manifest-schema";
 import { DamagedFileError, ForeignFileError, PastLimitError } from "./refusals";
 
+/** Trimming drops a byte-order mark, which only some UTF-8 decoders do. */
 function parseJson(json: string): unknown {
   try {
-    return JSON.parse(json);
+    return JSON.parse(json.trimStart());
   } catch {
     throw new DamagedFileError();
   }
