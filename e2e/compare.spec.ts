@@ -142,3 +142,24 @@ test.describe("from Lesion Detail", () => {
     expect(await upper.degrees()).toBe(-2);
   });
 });
+
+test("after a round, one tap leads to the next lesion's pair", async ({
+  app,
+}) => {
+  await app.open("demo");
+  await app.press(/^P-02/, "Start follow-up", "Take photo", "Next lesion");
+  await app.press("Take photo", "Review", "Save all", "Compare");
+  await expect(app.heading("1 of 2")).toBeVisible();
+  await expect(photos(app, "P-02 · Chest 1")).toHaveCount(2);
+  await app.control("radio", "Fade").check();
+  await app.press("Zoom in");
+  await expect(app.button("Zoom out")).toBeEnabled();
+
+  await app.press("Next lesion");
+  await expect(photos(app, "P-02 · Back 1")).toHaveCount(2);
+  await expect(app.button("Zoom out")).toBeDisabled();
+  await expect(app.control("radio", "Fade")).toBeChecked();
+  await expect(app.button("Next lesion")).toBeDisabled();
+  await app.press("Previous lesion");
+  await expect(photos(app, "P-02 · Chest 1")).toHaveCount(2);
+});
