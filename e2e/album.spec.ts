@@ -90,6 +90,17 @@ test("filters, and moves and deletes only what is selected", async ({
   await expect(cells(app)).toHaveCount(5);
   await expectAccessible(app);
 
+  await app
+    .button(/^Open P-02/)
+    .first()
+    .hover();
+  await page.mouse.down();
+  await expect(app.heading("1 selected")).toBeVisible();
+  await page.mouse.up();
+  await expect(cells(app).first()).toBeChecked();
+  await page.keyboard.press("Escape");
+  await expect(app.heading("Album")).toBeVisible();
+
   await app.press("Select all");
   await expect(app.text("From P-02")).toBeVisible();
   await expect(app.button("Compare")).toBeDisabled();

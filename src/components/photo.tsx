@@ -146,6 +146,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  advice: { margin: space.small, textAlign: "center" },
+  advice: { maxWidth: 260, margin: space.small, textAlign: "center" },
   uv: { position: "absolute", top: space.tight, left: space.tight },
 });

@@ -15,67 +15,65 @@ export interface CellActions {
   readonly onToggle: (image: FiledImage) => void;
 }
 
-interface PhotoProps extends CellActions {
+interface PhotoProps {
   readonly image: FiledImage;
   readonly namesPatient: boolean;
 }
 
-interface Props extends PhotoProps {
-  readonly selected: boolean;
-  /** Once anything is selected, a tap anywhere on the cell selects, and holding opens. */
-  readonly selecting: boolean;
-}
-
-// Apart from the tick, so that Select all draws no photo again.
-const Photo = memo(function Photo({
-  image,
-  name,
-  namesPatient,
-  onOpen,
-  onToggle,
-}: PhotoProps & { readonly name: string }) {
+// Apart from the controls, so that Select all draws no photo again.
+const Photo = memo(function Photo({ image, namesPatient }: PhotoProps) {
   return (
-    <Touchable
-      aria-label={`Open ${name}`}
-      onPress={() => onOpen(image)}
-      onLongPress={() => onToggle(image)}
-      style={styles.fill}
-    >
-      <Thumbnail photo={image} isUV={image.isUV} style={styles.fill}>
-        <View style={styles.owner}>
-          {namesPatient && (
-            <Text variant="label" numberOfLines={1} style={styles.patient}>
-              {image.patientLabel}
-            </Text>
-          )}
-          <Text variant="caption" numberOfLines={1} style={styles.lesion}>
-            {image.lesionLabel}
+    <Thumbnail photo={image} isUV={image.isUV} style={styles.fill}>
+      <View style={styles.owner}>
+        {namesPatient && (
+          <Text variant="label" numberOfLines={1} style={styles.patient}>
+            {image.patientLabel}
           </Text>
-        </View>
-      </Thumbnail>
-    </Touchable>
+        )}
+        <Text variant="caption" numberOfLines={1} style={styles.lesion}>
+          {image.lesionLabel}
+        </Text>
+      </View>
+    </Thumbnail>
   );
 });
 
+interface Props extends PhotoProps, CellActions {
+  readonly selected: boolean;
+  /** A tap opens and holding selects, until anything is selected: then they swap. */
+  readonly selecting: boolean;
+}
+
 export const ImageCell = memo(function ImageCell({
+  image,
+  namesPatient,
   selected,
   selecting,
-  ...props
+  onOpen,
+  onToggle,
 }: Props) {
-  const { image, onOpen, onToggle } = props;
   const name = useMemo(() => imageName(image), [image]);
+  const open = () => onOpen(image);
+  const toggle = () => onToggle(image);
+  const verb = selected ? "Deselect" : selecting ? "Select" : "Open";
   return (
     <>
-      <Photo name={name} {...props} />
+      <Touchable
+        aria-label={`${verb} ${name}`}
+        onPress={selecting ? toggle : open}
+        onLongPress={selecting ? open : toggle}
+        style={styles.fill}
+      >
+        <Photo image={image} namesPatient={namesPatient} />
+        {selected && <View style={styles.outline} />}
+      </Touchable>
       <Touchable
         role="checkbox"
         aria-label={name}
         aria-checked={selected}
-        onPress={() => onToggle(image)}
-        onLongPress={selecting ? () => onOpen(image) : undefined}
-        style={[styles.box, selecting && styles.wholeCell]}
+        onPress={toggle}
+        style={styles.box}
       >
-        {selected && <View style={styles.outline} />}
         <View style={[styles.tick, selected && styles.ticked]}>
           {selected && <View style={styles.check} />}
         </View>
@@ -97,7 +95,6 @@ const styles = StyleSheet.create({
   patient: { maxWidth: "62%", color: photoColors.onPhoto },
   lesion: { flex: 1, color: photoColors.onPhoto },
   box: { position: "absolute", top: 0, right: 0, alignItems: "flex-end" },
-  wholeCell: { left: 0, bottom: 0 },
   outline: {
     position: "absolute",
     inset: 0,

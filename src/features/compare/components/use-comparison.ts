@@ -5,7 +5,7 @@ import { AS_TAKEN } from "../../../components/zoom/pose";
 import type { Pair } from "../data/read-pair";
 import { showing } from "../domain/stepping";
 
-export type Mode = "beside" | "fade" | "blink";
+type Mode = "beside" | "fade" | "blink";
 
 /**
  * How two images are shown. The second lies over the first when they share a
