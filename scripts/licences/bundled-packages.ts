@@ -1,5 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { mkdirSync, readdirSync } from "node:fs";
+import manifest from "../../package.json";
 import { readText, underTerms, type Work } from "./licence-text";
 
 const SCRATCH = "node_modules/.cache/licences";
@@ -37,6 +38,13 @@ function foldersInBundle(platform: string): string[] {
   );
 }
 
+/** A dependency can be linked natively without any of its JavaScript being bundled. */
+function dependencyFolders(): string[] {
+  return Object.entries(manifest.dependencies)
+    .filter(([, version]) => !version.startsWith("file:"))
+    .map(([name]) => `node_modules/${name}`);
+}
+
 function describe(folder: string): Work {
   const { name, license } = JSON.parse(readText(`${folder}/package.json`));
   const files = readdirSync(folder).filter((file) =>
@@ -53,10 +61,11 @@ function describe(folder: string): Work {
   return underTerms(name, "MIT", holder);
 }
 
-/** What Metro really bundles: `dependencies` also reaches hundreds of build tools. */
+/** Asks Metro, since the dependency tree also reaches hundreds of build tools. */
 export function bundledPackages(): Work[] {
   mkdirSync(SCRATCH, { recursive: true });
-  const works = [...new Set(["ios", "android"].flatMap(foldersInBundle))]
+  const bundled = ["ios", "android"].flatMap(foldersInBundle);
+  const works = [...new Set([...dependencyFolders(), ...bundled])]
     // These are parts of react-native, under its licence file.
     .filter((folder) => !/\/@react-native\/[^/]+$/.test(folder))
     .map(describe);
