@@ -1,13 +1,6 @@
 import type { RNCanvasContext } from "react-native-webgpu";
 import { WebGPURenderer, type Camera, type Scene } from "three/webgpu";
-
-/**
- * Each `render` starts a frame loop that would tick until the renderer is
- * disposed, and three has no public call to end it.
- */
-function stopTicking(renderer: WebGPURenderer) {
-  (renderer as unknown as { _animation: { stop(): void } })._animation.stop();
-}
+import { provideFinalizationRegistry } from "./finalization-registry";
 
 /** three's renderer on a device of its own. `onLost` is called at most once, and never after `stop`. */
 export async function startPainter(
@@ -18,6 +11,7 @@ export async function startPainter(
   const adapter = await navigator.gpu.requestAdapter();
   if (!adapter) throw new Error("This phone has no GPU adapter.");
   const device = await adapter.requestDevice();
+  provideFinalizationRegistry();
   // The renderer configures the context, at its first frame.
   const renderer = new WebGPURenderer({
     canvas: context.canvas,
@@ -25,6 +19,8 @@ export async function startPainter(
     device,
     antialias: true,
   });
+  // three's own frame loop runs until `dispose`. This leaves it nothing to do.
+  renderer.frameAutoUpdate = false;
   let stopped = false;
 
   function stop() {
@@ -43,9 +39,9 @@ export async function startPainter(
   function paint(scene: Scene, camera: Camera) {
     if (stopped) return;
     try {
+      renderer.updateFrame();
       renderer.render(scene, camera);
       context.present();
-      stopTicking(renderer);
     } catch {
       // Thrown from a frame callback, it would end the app and its unsaved shots.
       lose();

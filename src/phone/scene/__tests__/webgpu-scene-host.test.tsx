@@ -36,14 +36,17 @@ jest.mock("react-native-webgpu", () => {
 
 jest.mock("three/webgpu", () => ({
   WebGPURenderer: function WebGPURenderer({ canvas }) {
+    new FinalizationRegistry(() => {}).register(canvas, 0);
+    let isNewFrame = false;
     const renderer = {
       domElement: canvas,
       init: async () => mockGpu.init(),
+      updateFrame: () => (isNewFrame = true),
       render() {
         mockGpu.render();
-        mockGpu.calls.push("render");
+        mockGpu.calls.push(isNewFrame ? "render" : "render with stale values");
+        isNewFrame = false;
       },
-      _animation: { stop: () => mockGpu.calls.push("stop ticking") },
       setPixelRatio: jest.fn(),
       setSize: jest.fn(),
       dispose: jest.fn(),
@@ -53,7 +56,7 @@ jest.mock("three/webgpu", () => ({
   },
 }));
 
-const FRAME = ["render", "present", "stop ticking"];
+const FRAME = ["render", "present"];
 const UNHURRIED = { timeout: 20_000 };
 const adapter = {
   async requestDevice() {
@@ -89,6 +92,8 @@ function start(requestAdapter = async () => adapter) {
 }
 
 beforeEach(() => {
+  // As on Hermes.
+  delete globalThis.FinalizationRegistry;
   Object.assign(mockGpu, {
     calls: [],
     renderers: [],
