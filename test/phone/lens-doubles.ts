@@ -35,6 +35,7 @@ export function iosControls(setter, { manual = true }) {
     whiteBalanceMode: "continuous-auto-white-balance",
     whiteBalanceGains: gainsAt({ temperature: 4870, tint: 6 }),
   });
+  let tapEnd;
   const controller = {
     ...automatic(),
     device: {
@@ -46,7 +47,18 @@ export function iosControls(setter, { manual = true }) {
     },
     exposureBias: 0,
     convertWhiteBalanceTemperatureAndTintValues: gainsAt,
-    resetFocus: setter(() => Object.assign(controller, automatic())),
+    // Once the lens has settled, the library turns continuous focus on again.
+    focusTo: setter(() => {
+      const { focusMode, lensPosition } = automatic();
+      tapEnd = setTimeout(
+        () => Object.assign(controller, { focusMode, lensPosition }),
+        2000,
+      );
+    }),
+    resetFocus: setter(() => {
+      clearTimeout(tapEnd);
+      Object.assign(controller, automatic());
+    }),
     setExposureBias: setter((bias) => {
       requireWithin(bias, -8, 8);
       controller.exposureBias = Math.fround(bias);
@@ -73,11 +85,10 @@ export function iosControls(setter, { manual = true }) {
   };
 }
 
-export function androidControls(setter, { manual = true }) {
+export function androidControls(setter, { manual = true }, world) {
   const automatic = {
     dioptres: 4,
     gains: { redGain: 2, greenGain: 1, blueGain: 1.75 },
-    focalLength: 6.8,
   };
   const controller = {
     device: {
@@ -87,6 +98,7 @@ export function androidControls(setter, { manual = true }) {
     },
     exposureBias: 0,
     lensPosition: 0,
+    focusTo: setter(() => {}),
     setFocusLocked: unsupported,
     setWhiteBalanceLocked: unsupported,
     convertWhiteBalanceTemperatureAndTintValues: unsupported,
@@ -95,6 +107,9 @@ export function androidControls(setter, { manual = true }) {
       controller.exposureBias = Math.trunc(index);
     }),
   };
+  let byHand = {};
+  let isListening = false;
+  let latestFrame = {};
   const manualLens = {
     facts: {
       exposureStep: manual ? 1 / 6 : 0,
@@ -102,19 +117,31 @@ export function androidControls(setter, { manual = true }) {
       focalLengths: [6.8],
       calibrations: manual ? CALIBRATIONS : [],
     },
-    reading: {},
-    adjust: setter((dioptres = automatic.dioptres, color) => {
-      manualLens.reading = {
-        ...automatic,
-        dioptres,
-        gains: color?.gains ?? automatic.gains,
+    get reading() {
+      const focalLength = world.isCloseUp && !world.hasRawStream ? 2.2 : 6.8;
+      if (isListening) latestFrame = { ...automatic, ...byHand, focalLength };
+      return latestFrame;
+    },
+    adjust: setter((dioptres, color) => {
+      isListening = true;
+      byHand = {
+        ...(dioptres !== undefined && { dioptres }),
+        ...(color && { gains: color.gains }),
       };
     }),
   };
   return {
+    automatic,
     controller,
     manualLens,
-    lensOf: (connected) => androidLens(connected, manualLens),
-    forget: () => void (controller.exposureBias = 0),
+    lensOf(connected) {
+      latestFrame = {};
+      return androidLens(connected, manualLens);
+    },
+    // CameraX keeps the values set by hand over a stop, but not the frame listener.
+    forget() {
+      controller.exposureBias = 0;
+      isListening = false;
+    },
   };
 }

@@ -12,9 +12,15 @@ export function createCameraDouble(platform: "ios" | "android", options = {}) {
     photosHeld: 0,
     /** In dim light an iPhone gives 24 MP for 48, prepared or not. */
     isDim: false,
+    /** An Android phone then changes to its ultra-wide lens, unless it has a RAW stream. */
+    isCloseUp: false,
+    hasRawStream: false,
+    /** "works", "is refused" when it is set up, or "fails" when it starts. */
+    rawStream: "works",
     photoOrientation: "up",
     outputs: [],
     started: () => {},
+    failed: (_: Error) => {},
     turnScreen: (_: string) => {},
   };
 
@@ -27,14 +33,16 @@ export function createCameraDouble(platform: "ios" | "android", options = {}) {
   const controls = (platform === "ios" ? iosControls : androidControls)(
     setter,
     options,
+    world,
   );
   const { controller } = controls;
-  controller.focusTo = setter(() => {});
   controller.device.getSupportedResolutions = () => [MP12, MP48, MP24];
 
   async function become(isRunning: boolean) {
     if (session.isRunning === isRunning) return;
     const change = pause(100).then(() => {
+      if (isRunning && world.hasRawStream && world.rawStream === "fails")
+        return world.failed(new Error("Failed to apply the streams"));
       session.isRunning = isRunning;
       if (isRunning) world.started();
       else controls.forget();
@@ -48,10 +56,18 @@ export function createCameraDouble(platform: "ios" | "android", options = {}) {
     isRunning: false,
     start: jest.fn(() => become(true)),
     stop: () => become(false),
-    configure: jest.fn(async (connections) =>
-      connections.map(() => controller),
-    ),
-    addOnErrorListener: () => subscription,
+    configure: jest.fn(async (connections) => {
+      world.hasRawStream = connections.some(({ outputs }) =>
+        outputs.some(({ output }) => output.containerFormat === "dng"),
+      );
+      if (world.hasRawStream && world.rawStream === "is refused")
+        throw new Error("No supported surface combination");
+      return connections.map(() => controller);
+    }),
+    addOnErrorListener(listener) {
+      world.failed = listener;
+      return subscription;
+    },
     addOnInterruptionEndedListener: () => subscription,
     addOnStartedListener(listener) {
       world.started = listener;
@@ -59,9 +75,14 @@ export function createCameraDouble(platform: "ios" | "android", options = {}) {
     },
   };
 
-  function createPhotoOutput({ targetResolution, qualityPrioritization }) {
+  function createPhotoOutput({
+    containerFormat,
+    targetResolution,
+    qualityPrioritization,
+  }) {
     let isPrepared = platform === "android";
     const output = {
+      containerFormat,
       outputOrientation: "up",
       prepareSettings: setter(() => (isPrepared = true)),
       capturePhoto: jest.fn(async (settings) => {

@@ -10,22 +10,13 @@ import { WHITE_BALANCE, whiteBalanceOf, whitePointIn } from "./white-balance";
 /** An ultra-wide lens has about a third of the main one's focal length. */
 const WIDER_LENS = 0.7;
 
-/** Close up, some phones change to their ultra-wide lens by themselves. */
-function requireMainLens(
+function isUltraWide(
   { focalLengths }: LensFacts,
   { focalLength }: LensReading,
-) {
+): boolean {
   const [main, ...others] = focalLengths;
-  if (
-    main &&
-    others.length === 0 &&
-    focalLength &&
-    focalLength < main * WIDER_LENS
-  ) {
-    throw new Refusal(
-      "This phone has changed to its close-up lens. Set the focus by hand, or move back a little.",
-    );
-  }
+  if (!main || others.length > 0 || !focalLength) return false;
+  return focalLength < main * WIDER_LENS;
 }
 
 export function androidLens(
@@ -102,9 +93,15 @@ export function androidLens(
       );
     },
 
+    hasStrayed: () => isUltraWide(facts, manual.reading),
+
     read(asked) {
       const { reading } = manual;
-      requireMainLens(facts, reading);
+      if (isUltraWide(facts, reading)) {
+        throw new Refusal(
+          "This phone has changed to its close-up lens. Set the focus by hand, or move back a little.",
+        );
+      }
       const dioptres = confirmed?.dioptres ?? reading.dioptres;
       const gains = reading.gains ?? confirmed?.color?.gains;
       return {

@@ -5,11 +5,8 @@ import type {
   RunningCamera,
 } from "../../core/device/camera";
 import { messageOf } from "../../core/errors";
-import {
-  openCameraSession,
-  type CameraHardware,
-  type CameraSession,
-} from "./camera-session";
+import type { CameraHardware } from "./camera-connection";
+import { openCameraSession, type CameraSession } from "./camera-session";
 
 type Wanted = Pick<CameraPreviewProps, "active" | "settings">;
 
@@ -22,6 +19,8 @@ interface Viewfinder extends Pick<CameraPreviewProps, "onReady" | "onError"> {
 
 export interface CameraDriver {
   want(wanted: Wanted): void;
+  /** Call it often: no event says that a phone has changed lens. */
+  keepMainLens(): void;
   /** Lets the camera go, once the photos in hand are delivered. */
   close(): Promise<void>;
 }
@@ -71,7 +70,7 @@ export function driveCamera(
       return session?.stop();
     }
     session ??= await openCameraSession(hardware, {
-      onResumed: catchUp,
+      onDisturbed: catchUp,
       onError: report,
     });
     const capabilities = await session.run(settings);
@@ -102,6 +101,10 @@ export function driveCamera(
       // Owed even if the camera is wanted back before it has had time to stop.
       owesReady ||= !next.active;
       catchUp();
+    },
+
+    keepMainLens() {
+      if (session?.hasStrayed()) catchUp();
     },
 
     async close() {

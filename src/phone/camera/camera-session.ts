@@ -1,8 +1,6 @@
 import type {
   CameraOrientation,
-  CameraPreviewOutput,
   MeteringPoint,
-  VisionCamera,
 } from "react-native-vision-camera";
 import type {
   CameraCapabilities,
@@ -10,40 +8,34 @@ import type {
   CameraSettings,
   Zoom,
 } from "../../core/device/camera";
-import type { LensOf } from "./lens";
+import {
+  connect,
+  type CameraHardware,
+  type Connection,
+} from "./camera-connection";
+import type { Lens } from "./lens";
 import {
   CAPTURE_SETTINGS,
   captureJpeg,
   largestPhoto,
-  photoOutputFor,
   pixelsIn,
 } from "./photo-output";
 import { becomesTrue, pause, within } from "./waiting";
 
-export interface CameraHardware {
-  readonly library: Pick<
-    typeof VisionCamera,
-    | "createCameraSession"
-    | "createDeviceFactory"
-    | "createOrientationManager"
-    | "createPhotoOutput"
-  >;
-  readonly lensOf: LensOf;
-  readonly preview: CameraPreviewOutput;
-}
-
 interface Listeners {
-  /** The system has started the camera again, perhaps without its settings. */
-  readonly onResumed: () => void;
+  /** The camera may have lost its settings, and needs another `run`. */
+  readonly onDisturbed: () => void;
   readonly onError: (error: Error) => void;
 }
 
-/** Apart from `focusAt`, make one call at a time. */
+/** Apart from `focusAt` and `hasStrayed`, make one call at a time. */
 export interface CameraSession {
   /** Starts the camera, or moves it on to these settings. */
   run(settings: CameraSettings): Promise<CameraCapabilities>;
   takePhoto(settings: CameraSettings): Promise<CameraPhoto>;
   focusAt(point: MeteringPoint): Promise<void>;
+  /** True when the phone has left its main lens, and a `run` may bring it back. */
+  hasStrayed(): boolean;
   stop(): Promise<void>;
   close(): Promise<void>;
 }
@@ -57,79 +49,94 @@ const SETTLE_MS = 300;
 const ignore = () => {};
 
 export async function openCameraSession(
-  { library, lensOf, preview }: CameraHardware,
-  { onResumed, onError }: Listeners,
+  hardware: CameraHardware,
+  { onDisturbed, onError }: Listeners,
 ): Promise<CameraSession> {
+  const { library, lensOf } = hardware;
   // A filter for "wide-angle" could pick the ultra-wide lens.
   const device = (await library.createDeviceFactory()).getDefaultCamera("back");
   if (!device) throw new Error("There is no rear camera");
   const sensorPixels = pixelsIn(largestPhoto(device));
   const session = await library.createCameraSession(false);
+
+  let connection: Connection | null = null;
+  let lens: Lens | null = null;
+  let settled = Promise.resolve();
+  /** Only a phone that strays is held to its main lens, since a camera may refuse the hold. */
+  let hold: "unneeded" | "on" | "refused" = "unneeded";
+
+  const hasStrayed = () => hold === "unneeded" && Boolean(lens?.hasStrayed());
+
+  function changeHold(next: typeof hold) {
+    hold = next;
+    connection = null;
+  }
+
   const subscriptions = [
-    session.addOnStartedListener(onResumed),
-    session.addOnInterruptionEndedListener(onResumed),
-    session.addOnErrorListener(onError),
+    session.addOnStartedListener(onDisturbed),
+    session.addOnInterruptionEndedListener(onDisturbed),
+    session.addOnErrorListener((error) => {
+      if (hold !== "on") return onError(error);
+      changeHold("refused");
+      onDisturbed();
+    }),
   ];
 
   // Gravity says nothing while the phone lies flat over skin.
   const screen = library.createOrientationManager("interface");
   let orientation: CameraOrientation | undefined;
-  screen.startOrientationUpdates((turned) => {
-    orientation = turned;
-    preview.outputOrientation = turned;
-  });
-
-  const connect = async (zoom: Zoom) => {
-    const photos = library.createPhotoOutput(photoOutputFor(zoom, device));
-    const outputs = [photos, preview];
-    const [controller] = await session.configure([
-      {
-        input: device,
-        outputs: outputs.map((output) => ({ output, mirrorMode: "off" })),
-        constraints: outputs.map((output) => ({ resolutionBias: output })),
-      },
-    ]);
-    if (!controller) throw new Error("The camera can't be set up");
-    return { zoom, photos, controller, lens: lensOf(controller) };
-  };
-
-  let connection: Awaited<ReturnType<typeof connect>> | null = null;
-  let settled = Promise.resolve();
+  screen.startOrientationUpdates((turned) => void (orientation = turned));
 
   async function stop() {
+    // As it stops, CameraX drops the listener that a lens gets its readings from.
+    lens = null;
     await session.stop();
     // Android answers before its camera has closed, and before it has opened.
     await becomesTrue(ADJUST_MS, () => !session.isRunning);
   }
 
-  async function ready(settings: CameraSettings) {
-    if (connection?.zoom !== settings.zoom) {
+  const start = async (zoom: Zoom) => {
+    if (connection?.zoom !== zoom) {
       connection = null;
       await stop();
-      connection = await connect(settings.zoom);
+      const wiring = { device, zoom, holdsMainLens: hold === "on" };
+      connection = await connect(hardware, session, wiring);
     }
-    const { photos, lens } = connection;
+    const { photos, controller } = connection;
     const wasRunning = session.isRunning;
     await session.start();
     if (!wasRunning) {
-      if (!(await becomesTrue(START_MS, () => session.isRunning))) {
-        throw new Error("The camera didn't start");
-      }
+      await becomesTrue(START_MS, () => session.isRunning || !connection);
+      if (!session.isRunning) throw new Error("The camera didn't start");
       // Unprepared, an iPhone gives 24 MP for 48.
-      await within(ADJUST_MS, photos.prepareSettings([CAPTURE_SETTINGS])).catch(
-        ignore,
-      );
+      const prepared = photos.prepareSettings([CAPTURE_SETTINGS]);
+      await within(ADJUST_MS, prepared).catch(ignore);
       settled = pause(SETTLE_MS);
     }
-    if (!lens.holds(settings)) {
+    return { photos, lens: (lens ??= lensOf(controller)) };
+  };
+
+  async function ready(settings: CameraSettings) {
+    // A camera may refuse the hold at 2×, and take it at 1×.
+    if (hold === "refused" && connection && connection.zoom !== settings.zoom)
+      changeHold("on");
+    if (hasStrayed()) changeHold("on");
+    const isHeld = hold === "on";
+    const started = await start(settings.zoom).catch((error: unknown) => {
+      if (!isHeld) throw error;
+      changeHold("refused");
+      return start(settings.zoom);
+    });
+    if (!started.lens.holds(settings)) {
       // A control that fails or hangs must not cost the photo, which records what is in force.
-      await within(ADJUST_MS, lens.adjust(settings)).catch(ignore);
+      await within(ADJUST_MS, started.lens.adjust(settings)).catch(ignore);
       settled = pause(SETTLE_MS);
     }
-    return connection;
+    return started;
   }
 
   return {
+    hasStrayed,
     stop,
 
     async run(settings) {

@@ -59,6 +59,9 @@ export function iosLens(controller: CameraController): Lens {
   return {
     capabilities,
 
+    // The library opens the main lens itself, not the group that it belongs to.
+    hasStrayed: () => false,
+
     read: (asked) => ({
       focusPosition: tidy(controller.lensPosition),
       exposureBias: tidy(controller.exposureBias),
@@ -89,8 +92,9 @@ export function iosLens(controller: CameraController): Lens {
     async adjust(values) {
       const { bias, focus, white } = targetOf(values);
       // The one way back to automatic, for focus and white balance together.
+      // It also ends a tap's focusing, whose last step would undo a new lock.
       if (
-        (focus === null && focusIsLocked()) ||
+        focusIsLocked() !== (focus !== null) ||
         (white === null && whiteIsLocked())
       ) {
         await controller.resetFocus();

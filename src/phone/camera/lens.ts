@@ -4,13 +4,15 @@ import type {
   CameraValues,
 } from "../../core/device/camera";
 
-/** One platform's manual controls, in the port's units. They work only while the camera runs. */
+/** One platform's manual controls, in the port's units. They last until the camera stops. */
 export interface Lens {
   readonly capabilities: Omit<CameraCapabilities, "sensorPixels">;
   /** False too when the camera has dropped the values by itself. */
   holds(values: CameraValues): boolean;
   /** Sets each value that the camera will take, clamped to its range. It can hang. */
   adjust(values: CameraValues): Promise<void>;
+  /** Close up, some phones change to their ultra-wide lens by themselves. */
+  hasStrayed(): boolean;
   /** What is in force, after these values were asked for. */
   read(asked: CameraValues): CameraValues;
 }

@@ -23,6 +23,7 @@ export interface CameraLibrary {
 
 /** How much of the frame's width and height is in sight. */
 const IN_SIGHT: Record<Zoom, number> = { "1x": 1, "2x": 0.5 };
+const LENS_CHECK_MS = 300;
 
 /** The library wakes the system's camera service as it loads, so `load` waits for first use. */
 export function createPhoneCamera(
@@ -63,7 +64,11 @@ export function createPhoneCamera(
         meteringPointAt: ({ x, y }) => locate(x, y),
       });
       driver.current = started;
-      return () => void started.close();
+      const watch = setInterval(() => started.keepMainLens(), LENS_CHECK_MS);
+      return () => {
+        clearInterval(watch);
+        void started.close();
+      };
     }, [hardware]);
 
     useEffect(

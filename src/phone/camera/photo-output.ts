@@ -16,6 +16,17 @@ export const CAPTURE_SETTINGS: CapturePhotoSettings = {
   enableRedEyeReduction: false,
 };
 
+/**
+ * Android promises not to change lens while a RAW stream is set up (see
+ * LOGICAL_MULTI_CAMERA in CameraMetadata). No photo is taken through it.
+ */
+export const LENS_HOLDING_OUTPUT: PhotoOutputOptions = {
+  containerFormat: "dng",
+  quality: 1,
+  targetResolution: TWELVE_MEGAPIXELS,
+  qualityPrioritization: "balanced",
+};
+
 export const pixelsIn = ({ width, height }: Size) => width * height;
 
 export function largestPhoto(device: CameraDevice): Size {

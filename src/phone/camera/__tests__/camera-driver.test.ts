@@ -1,52 +1,21 @@
+import {
+  AUTO,
+  BY_HAND,
+  closeCamera,
+  finished,
+  start,
+} from "../../../../test/phone/driven-camera";
 import { createCameraDouble } from "../../../../test/phone/vision-camera-double";
-import { Refusal } from "../../../core/errors";
-import { driveCamera } from "../camera-driver";
-
-const AUTO = {
-  zoom: "1x",
-  focusPosition: null,
-  exposureBias: null,
-  whiteBalanceKelvin: null,
-  tint: null,
-};
-const BY_HAND = {
-  focusPosition: 0.25,
-  exposureBias: 0.5,
-  whiteBalanceKelvin: 5200,
-  tint: -12,
-};
-
-let driver;
-
-async function finished(work?) {
-  work?.catch(() => {});
-  await jest.runAllTimersAsync();
-  return work;
-}
-
-async function start(double, settings = AUTO) {
-  const [onReady, onError] = [jest.fn(), jest.fn()];
-  driver = driveCamera(
-    { ...double, preview: {} },
-    { onReady, onError, meteringPointAt: (point) => point },
-  );
-  driver.want({ active: true, settings });
-  await finished();
-  const camera = onReady.mock.lastCall?.[0];
-  const shoot = (changes = {}) =>
-    finished(camera.takePhoto({ ...AUTO, ...changes }));
-  return { ...double, camera, shoot, onReady, onError };
-}
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => finished(driver.close()));
+afterEach(closeCamera);
 
 describe.each(["ios", "android"])("the camera on %s", (platform) => {
   const started = (options?, settings?) =>
     start(createCameraDouble(platform, options), settings);
 
   it("takes values set by hand, and goes back to automatic one at a time", async () => {
-    const { shoot } = await started();
+    const { driver, shoot } = await started();
     const automatic = (await shoot()).values;
     expect((await shoot(BY_HAND)).values).toEqual(BY_HAND);
     driver.want({ active: true, settings: { ...AUTO, ...BY_HAND } });
@@ -59,7 +28,7 @@ describe.each(["ios", "android"])("the camera on %s", (platform) => {
   });
 
   it("records automatic values that give the same gains when applied", async () => {
-    const { shoot, controller, manualLens } = await started();
+    const { driver, shoot, controller, manualLens } = await started();
     const gains = () =>
       manualLens?.reading.gains ?? controller.whiteBalanceGains;
     const { values } = await shoot();
@@ -118,7 +87,7 @@ describe.each(["ios", "android"])("the camera on %s", (platform) => {
   });
 
   it("delivers ten quick photos whole, in order and each under its own settings, before it stops", async () => {
-    const { camera, session, world } = await started();
+    const { driver, camera, session, world } = await started();
     const biases = [1, -1, 0, 0.5, 0.5, 2, -2, 1.5, 0, 1];
     const photos = biases.map((exposureBias) =>
       camera.takePhoto({ ...AUTO, exposureBias }),
@@ -136,7 +105,7 @@ describe.each(["ios", "android"])("the camera on %s", (platform) => {
   });
 
   it("delivers a photo in hand when its screen closes", async () => {
-    const { camera, session } = await started();
+    const { driver, camera, session } = await started();
     const photo = camera.takePhoto(AUTO);
     await finished(driver.close());
     expect((await photo).jpeg).toHaveLength(3);
@@ -146,7 +115,10 @@ describe.each(["ios", "android"])("the camera on %s", (platform) => {
 
   it("comes back with its settings, whoever stopped it", async () => {
     const settings = { ...AUTO, ...BY_HAND };
-    const { controller, forget, onReady, world } = await started({}, settings);
+    const { driver, controller, forget, onReady, world } = await started(
+      {},
+      settings,
+    );
     const bias = controller.exposureBias;
     driver.want({ active: false, settings });
     await finished();
@@ -163,7 +135,7 @@ describe.each(["ios", "android"])("the camera on %s", (platform) => {
   });
 
   it("skips the values that a slider has already left", async () => {
-    const { controller } = await started();
+    const { driver, controller } = await started();
     for (let step = 1; step <= 20; step++) {
       driver.want({
         active: true,
@@ -218,56 +190,5 @@ describe.each(["ios", "android"])("the camera on %s", (platform) => {
     expect(onError.mock.calls).toEqual([
       [new Error("The camera didn't start")],
     ]);
-  });
-});
-
-it("on iOS, focuses at a tap only after unlocking, and leaves the white balance set", async () => {
-  const settings = { ...AUTO, ...BY_HAND };
-  const { camera, controller } = await start(
-    createCameraDouble("ios"),
-    settings,
-  );
-  driver.want({ active: true, settings: { ...settings, focusPosition: null } });
-  await finished(camera.focusAt({ x: 0.2, y: 0.7 }));
-  expect(controller.focusTo).toHaveBeenCalledWith(
-    { x: 0.2, y: 0.7 },
-    expect.objectContaining({ modes: ["AF"] }),
-  );
-  expect(controller.focusTo.mock.invocationCallOrder[0]).toBeGreaterThan(
-    controller.resetFocus.mock.invocationCallOrder[0],
-  );
-  expect(controller.whiteBalanceMode).toBe("locked");
-});
-
-describe("on Android", () => {
-  it("sends +0.7 EV as four steps of a sixth, and records what they make", async () => {
-    const { camera, shoot, controller } = await start(
-      createCameraDouble("android"),
-    );
-    expect(camera.capabilities.exposureBias).toEqual({ min: -2, max: 2 });
-    expect((await shoot({ exposureBias: 0.7 })).values.exposureBias).toBe(
-      0.667,
-    );
-    expect(controller.setExposureBias).toHaveBeenCalledWith(4);
-  });
-
-  it("invents no value that the camera doesn't report", async () => {
-    const { shoot, manualLens } = await start(createCameraDouble("android"));
-    manualLens.reading = {};
-    expect((await shoot()).values).toEqual({
-      focusPosition: null,
-      exposureBias: 0,
-      whiteBalanceKelvin: null,
-      tint: null,
-    });
-  });
-
-  it("takes no photo through the ultra-wide lens", async () => {
-    const { shoot, manualLens, world } = await start(
-      createCameraDouble("android"),
-    );
-    manualLens.reading.focalLength = 2.2;
-    await expect(shoot()).rejects.toThrow(Refusal);
-    expect(world.photosTaken).toBe(0);
   });
 });

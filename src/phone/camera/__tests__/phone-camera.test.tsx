@@ -28,7 +28,7 @@ const cameraOn = (double) =>
     () => {},
   );
 
-const finish = () => act(() => jest.runAllTimersAsync());
+const finish = () => act(() => jest.advanceTimersByTimeAsync(5000));
 
 it.each([
   ["1x", { x: 0, y: 300 }],
@@ -59,6 +59,29 @@ it.each([
     expect(double.session.isRunning).toBe(false);
   },
 );
+
+it("returns to the main lens with no touch, and stops watching once it has gone", async () => {
+  jest.useFakeTimers();
+  const double = createCameraDouble("android");
+  const { Preview } = cameraOn(double);
+  const { unmount } = render(
+    <Preview
+      active
+      settings={{ ...AUTO, zoom: "1x" }}
+      onReady={() => {}}
+      onError={() => {}}
+    />,
+  );
+  await finish();
+
+  double.world.isCloseUp = true;
+  await finish();
+  expect(double.manualLens.reading.focalLength).toBe(6.8);
+
+  unmount();
+  await finish();
+  expect(jest.getTimerCount()).toBe(0);
+});
 
 it.each([
   ["not-determined", true, 1],
