@@ -20,10 +20,10 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         tools:replace="android:allowBackup,android:supportsRtl">
 
-        <!-- configChanges: a restart would lose unsaved shots, and even pairing a remote causes one. -->
+        <!-- configChanges: a restart would lose unsaved shots, and even a new wallpaper or remote causes one. -->
         <activity
             android:name=".MainActivity"
-            android:configChanges="density|fontScale|fontWeightAdjustment|keyboard|keyboardHidden|layoutDirection|locale|navigation|orientation|screenLayout|screenSize|smallestScreenSize|touchscreen|uiMode"
+            android:configChanges="assetsPaths|colorMode|density|fontScale|fontWeightAdjustment|keyboard|keyboardHidden|layoutDirection|locale|navigation|orientation|screenLayout|screenSize|smallestScreenSize|touchscreen|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
             android:resizeableActivity="false"
