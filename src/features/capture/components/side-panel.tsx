@@ -41,6 +41,6 @@ export function SidePanel({ title, wide, onClose, children }: Props) {
 
 const styles = StyleSheet.create({
   panel: { width: 208, gap: space.small, paddingVertical: space.small },
-  wide: { width: "68%", minWidth: 476, gap: space.tight, paddingBottom: 0 },
+  wide: { width: "68%", minWidth: 452, gap: space.tight, paddingBottom: 0 },
   bar: { flexDirection: "row", alignItems: "center", gap: space.medium },
 });

@@ -16,7 +16,7 @@ export interface AimStart {
 }
 
 /** What the next shot will be of, and how it will be taken. */
-export interface Aim extends AimStart {
+interface Aim extends AimStart {
   /** Before they are fitted to the camera. */
   readonly wanted: CameraSettings;
   /** What was last taken over from an earlier image, until the user changes it. */
@@ -25,8 +25,6 @@ export interface Aim extends AimStart {
     readonly settings: Partial<CameraSettings>;
   } | null;
 }
-
-export type AimStore = ReturnType<typeof createAimStore>;
 
 /**
  * A lesion and its settings change in one step, and the shutter reads them from

@@ -8,9 +8,7 @@ import type { ImageKind } from "../../../core/library/records";
 import { createShotTaker, type ShotRequest } from "../data/shot-taker";
 import { keptShots, shotCount, type Batch, type Shot } from "../domain/batch";
 
-export type ShotChanges = Partial<
-  ImageKind & Pick<Shot, "lesionId" | "discarded">
->;
+type ShotChanges = Partial<ImageKind & Pick<Shot, "lesionId" | "discarded">>;
 
 interface ShutterPress extends ShotRequest, Pick<Batch, "round"> {
   readonly lesionLabel: string | null;
