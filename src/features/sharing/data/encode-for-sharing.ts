@@ -1,6 +1,5 @@
 import type { ImageRenderer } from "../../../core/device/image-renderer";
 import type { ImageDetails } from "../../../core/library/records";
-import { joinBytes } from "../../../core/storage/join-bytes";
 import { captureTags, writeTiff } from "../domain/exif";
 import type { ShareChoices } from "../domain/share-choices";
 import { stripJpeg } from "../domain/strip-jpeg";
@@ -16,10 +15,10 @@ export async function encodeForSharing(
   { format, withMetadata }: ShareChoices,
 ): Promise<Uint8Array[]> {
   const tags = withMetadata ? captureTags(details) : null;
-  if (format === "jpeg") return stripJpeg(original, tags);
+  if (format === "jpeg") return [stripJpeg(original, tags)];
 
   // An encoder can't pass on what it was never given.
-  const source = joinBytes(stripJpeg(original, null));
+  const source = stripJpeg(original, null);
   const options = { format, quality: QUALITY };
   if (format === "png") {
     return stripPng((await render(source, options)).bytes, tags);

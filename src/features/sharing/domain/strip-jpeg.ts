@@ -1,3 +1,4 @@
+import { joinBytes } from "../../../core/storage/join-bytes";
 import { ascii, startsWith } from "./byte-fields";
 import { readOrientation, UPRIGHT, writeTiff, type CaptureTags } from "./exif";
 import { profileSegments } from "./jpeg-profile";
@@ -41,23 +42,22 @@ function adobeSegments(header: readonly Segment[]) {
 }
 
 /**
- * The same picture, not recompressed, as parts to write one after the other.
- * It keeps only what it needs to show upright and in its colours, and gains
- * `tags`. Fails with `MalformedImageError`.
+ * The same picture, not recompressed, with only what it needs to show upright
+ * and in its colours, and with `tags`. Fails with `MalformedImageError`.
  */
 export function stripJpeg(
   jpeg: Uint8Array,
   tags: CaptureTags | null,
-): Uint8Array[] {
+): Uint8Array {
   const segments = readSegments(jpeg);
   // Viewers heed no annotation that comes after the picture has begun.
   const header = segments.slice(0, segments.findIndex(isScan));
-  return [
+  return joinBytes([
     Uint8Array.of(0xff, MARKER.start),
     ...exifSegments(header, tags),
     ...profileSegments(header),
     ...adobeSegments(header),
     ...segments.filter((each) => !isAnnotation(each)).map(({ whole }) => whole),
     Uint8Array.of(0xff, MARKER.end),
-  ];
+  ]);
 }

@@ -19,7 +19,7 @@ import { captureTags } from "../exif";
 import { MalformedImageError } from "../malformed-image";
 import { stripJpeg } from "../strip-jpeg";
 
-const strip = (jpeg, tags = null) => Buffer.concat(stripJpeg(jpeg, tags));
+const strip = (jpeg, tags = null) => Buffer.from(stripJpeg(jpeg, tags));
 const COMMENT = segment(0xfe, SECRET);
 const ADOBE = bytes("Adobe", [0, 100, 0, 0, 0, 0, 1]);
 
