@@ -5,7 +5,7 @@ import { Button } from "../../../components/button";
 import { ProgressBar } from "../../../components/progress-bar";
 import { Text } from "../../../components/text";
 import { useAnnouncement } from "../../../components/use-announcement";
-import { countOf, formatCount } from "../../../core/text/quantities";
+import { formatCount } from "../../../core/text/quantities";
 import { space } from "../../../theme/metrics";
 import type { SharePhase } from "../data/use-share";
 
@@ -75,12 +75,6 @@ export function ShareActions({
       {problem !== null && <Banner look="danger" message={problem} />}
       {phase.status === "failed" && (
         <Banner look="danger" message={`Nothing was shared. ${phase.reason}`} />
-      )}
-      {phase.status === "handedOver" && (
-        <Banner
-          look="success"
-          message={`${countOf(phase.imageCount, "image")} handed over.`}
-        />
       )}
       <Button
         label="Share files"

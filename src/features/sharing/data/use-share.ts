@@ -1,9 +1,11 @@
 import { useEffect, useRef, useState } from "react";
 import { useConfirm } from "../../../components/overlay/use-confirm";
+import { useToast } from "../../../components/overlay/use-toast";
 import { reasonFor, Refusal } from "../../../core/errors";
 import { useLibrary } from "../../../core/library/hooks/use-library";
 import type { FiledImage } from "../../../core/library/library-store";
 import { newScratchFolder } from "../../../core/storage/scratch";
+import { countOf } from "../../../core/text/quantities";
 import { useKeepAwake } from "../../../core/use-keep-awake";
 import type { ShareChoices } from "../domain/share-choices";
 import { damageQuestion } from "../domain/share-wording";
@@ -15,7 +17,6 @@ export type SharePhase =
   | { readonly status: "choosing" }
   | { readonly status: "preparing"; readonly imagesDone: number }
   | { readonly status: "offering" }
-  | { readonly status: "handedOver"; readonly imageCount: number }
   | { readonly status: "failed"; readonly reason: string };
 
 const CHOOSING: SharePhase = { status: "choosing" };
@@ -24,7 +25,7 @@ interface Share {
   readonly phase: SharePhase;
   readonly busy: boolean;
   readonly start: (choices: ShareChoices) => Promise<void>;
-  /** Cancels the share under way, or clears the last one's result. */
+  /** Cancels the share under way, or clears the last one's failure. */
   readonly reset: () => void;
 }
 
@@ -32,6 +33,7 @@ interface Share {
 export function useShare(images: readonly FiledImage[]): Share {
   const library = useLibrary();
   const confirm = useConfirm();
+  const toast = useToast();
   const handOff = useHandOff();
   const whenInView = useWhenInView();
   const [phase, setPhase] = useState<SharePhase>(CHOOSING);
@@ -49,7 +51,8 @@ export function useShare(images: readonly FiledImage[]): Share {
         throw new Refusal("The share sheet didn't open. Try again.");
       },
     );
-    return dismissed ? CHOOSING : { status: "handedOver", imageCount };
+    if (!dismissed) toast(`${countOf(imageCount, "image")} handed over.`);
+    return CHOOSING;
   }
 
   async function start(choices: ShareChoices) {
