@@ -18,6 +18,7 @@ export function createCameraDouble(platform: "ios" | "android", options = {}) {
     /** "works", "is refused" when it is set up, or "fails" when it starts. */
     rawStream: "works",
     photoOrientation: "up",
+    screen: "left",
     outputs: [],
     started: () => {},
     failed: (_: Error) => {},
@@ -120,9 +121,9 @@ export function createCameraDouble(platform: "ios" | "android", options = {}) {
     createOrientationManager: (source) => ({
       stopOrientationUpdates() {},
       startOrientationUpdates(listener) {
-        world.turnScreen = listener;
+        world.turnScreen = (turned) => listener((world.screen = turned));
         // Flat over skin, gravity says portrait.
-        listener(source === "interface" ? "left" : "up");
+        listener(source === "interface" ? world.screen : "up");
       },
     }),
   };

@@ -85,7 +85,6 @@ export async function openCameraSession(
   // Gravity says nothing while the phone lies flat over skin.
   const screen = library.createOrientationManager("interface");
   let orientation: CameraOrientation | undefined;
-  screen.startOrientationUpdates((turned) => void (orientation = turned));
 
   async function stop() {
     // As it stops, CameraX drops the listener that a lens gets its readings from.
@@ -127,6 +126,8 @@ export async function openCameraSession(
       changeHold("refused");
       return start(settings.zoom);
     });
+    // Asked anew each time, as iOS never makes up for a turn that it has missed.
+    screen.startOrientationUpdates((turned) => void (orientation = turned));
     if (!started.lens.holds(settings)) {
       // A control that fails or hangs must not cost the photo, which records what is in force.
       await within(ADJUST_MS, started.lens.adjust(settings)).catch(ignore);

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { AppState, StyleSheet, View } from "react-native";
 import type { callback } from "react-native-nitro-modules";
 import type {
   NativePreviewView,
@@ -13,6 +13,7 @@ import type {
 } from "../../core/device/camera";
 import { driveCamera, type CameraDriver } from "./camera-driver";
 import type { LensOf } from "./lens";
+import { becomesTrue } from "./waiting";
 
 export interface CameraLibrary {
   readonly library: typeof VisionCamera;
@@ -24,6 +25,7 @@ export interface CameraLibrary {
 /** How much of the frame's width and height is in sight. */
 const IN_SIGHT: Record<Zoom, number> = { "1x": 1, "2x": 0.5 };
 const LENS_CHECK_MS = 300;
+const QUESTION_CLOSES_MS = 3000;
 
 /** The library wakes the system's camera service as it loads, so `load` waits for first use. */
 export function createPhoneCamera(
@@ -100,9 +102,16 @@ export function createPhoneCamera(
     async requestPermission() {
       const { library } = load();
       // Asking again would pause an Android app for a moment, and so could lock it.
-      return library.cameraPermissionStatus === "not-determined"
-        ? library.requestCameraPermission()
-        : library.cameraPermissionStatus === "authorized";
+      const granted =
+        library.cameraPermissionStatus === "not-determined"
+          ? await library.requestCameraPermission()
+          : library.cameraPermissionStatus === "authorized";
+      // iOS answers while its question is still closing. A preview made then lies on its side.
+      await becomesTrue(
+        QUESTION_CLOSES_MS,
+        () => AppState.currentState !== "inactive",
+      );
+      return granted;
     },
   };
 }

@@ -175,6 +175,13 @@ describe.each(["ios", "android"])("the camera on %s", (platform) => {
     expect(outputs.map(({ mirrorMode }) => mirrorMode)).toEqual(["off", "off"]);
   });
 
+  it("notices a turn of the screen that was never announced", async () => {
+    const { shoot, world } = await started();
+    world.screen = "right";
+    await shoot();
+    expect(world.outputs.at(-1).outputOrientation).toBe("right");
+  });
+
   it("goes on after a photo that never comes", async () => {
     const { shoot, world } = await started();
     world.outputs[0].capturePhoto.mockReturnValueOnce(new Promise(() => {}));

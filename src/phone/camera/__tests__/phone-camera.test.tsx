@@ -1,5 +1,6 @@
 import { act, render } from "@testing-library/react-native";
 import { useEffect } from "react";
+import { AppState } from "react-native";
 import { createCameraDouble } from "../../../../test/phone/vision-camera-double";
 import { createPhoneCamera } from "../phone-camera";
 
@@ -99,3 +100,20 @@ it.each([
     expect(library.requestCameraPermission).toHaveBeenCalledTimes(questions);
   },
 );
+
+it("gives its answer only once the system's question has closed", async () => {
+  jest.useFakeTimers();
+  const library = {
+    cameraPermissionStatus: "not-determined",
+    requestCameraPermission: async () => true,
+  };
+  const answered = jest.fn();
+  AppState.currentState = "inactive";
+  void cameraOn({ library }).requestPermission().then(answered);
+  await jest.advanceTimersByTimeAsync(400);
+  expect(answered).not.toHaveBeenCalled();
+
+  AppState.currentState = "active";
+  await jest.advanceTimersByTimeAsync(100);
+  expect(answered).toHaveBeenCalledWith(true);
+});
