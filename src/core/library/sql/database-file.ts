@@ -2,7 +2,6 @@ import { Mutex } from "async-mutex";
 import type { Device } from "../../device/device";
 import type { Path } from "../../device/files";
 import type { SqlConnection } from "../../device/sql";
-import { messageOf } from "../../errors";
 import { copyFile } from "../../storage/copy-file";
 import { requireRoom } from "../../storage/free-space";
 import { journalOf, type LibraryPaths } from "../library-paths";
@@ -27,13 +26,7 @@ export interface DatabasePlace {
 }
 
 export async function requireSound(connection: SqlConnection): Promise<void> {
-  const [row] = await connection
-    .query("PRAGMA quick_check(1)")
-    .catch((error: unknown) => {
-      // SQLCipher's answer to every call after a page has failed its authentication.
-      if (messageOf(error).includes("SQL logic error")) return [];
-      throw error;
-    });
+  const [row] = await connection.query("PRAGMA quick_check(1)");
   if (row?.quick_check !== "ok")
     throw new DamagedDatabaseError("The database failed its check");
 }

@@ -6,7 +6,7 @@ import { LibraryProvider } from "../../../core/library/hooks/use-library";
 import { NoPasscodeScreen } from "../../lock/screens/no-passcode-screen";
 import { DailySnapshot } from "../../recovery/data/daily-snapshot";
 import { DiscardedShotsProvider } from "./discarded-shots";
-import { useOpening } from "./use-opening";
+import { useOpening } from "../store/use-opening";
 
 const Recovery = deferred(
   async () => (await import("../../recovery/components/recovery")).Recovery,
