@@ -12,6 +12,7 @@ import { AppState, BackHandler, Linking, Platform } from "react-native";
 import * as Keychain from "react-native-keychain";
 import { callback } from "react-native-nitro-modules";
 import QuickCrypto from "react-native-quick-crypto";
+import { FullWindowOverlay } from "react-native-screens";
 import Share from "react-native-share";
 import { NativePreviewView, VisionCamera } from "react-native-vision-camera";
 import * as ZipArchive from "react-native-zip-archive";
@@ -63,6 +64,7 @@ export function createPhoneDevice(): Device {
     clock: { now: () => new Date(), uptimeMs: () => system.uptimeMs() },
     crypto: createPhoneCrypto(QuickCrypto),
     display: {
+      ...(platform === "ios" && { AboveSheets: FullWindowOverlay }),
       enablePrivacyCover: () => system.enablePrivacyCover(),
       setKeepAwake: (awake) => system.setKeepAwake(awake),
     },

@@ -1,5 +1,12 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from "@testing-library/react-native";
 import { Keyboard, Text, View } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 import { createStore } from "zustand/vanilla";
 import { createNodeDevice } from "../../../../test/node-device";
 import { openTestLibrary } from "../../../../test/test-library";
@@ -8,13 +15,14 @@ import { changeSettings } from "../../../core/library/edits/settings-edits";
 import { LibraryProvider } from "../../../core/library/hooks/use-library";
 import { LockGate } from "../components/lock-gate";
 
-test("on a phone the lock also takes the Back button and the keyboard", async () => {
+test("on a phone the lock also takes the Back button and the keyboard, and lies over iOS's sheets", async () => {
   const presence = createStore(() => "active");
   const backListeners = new Set();
   const dismiss = jest.spyOn(Keyboard, "dismiss");
   const { device, library } = await openTestLibrary(
     createNodeDevice({
       presence: { current: presence.getState, subscribe: presence.subscribe },
+      display: { AboveSheets: FullWindowOverlay },
       buttons: {
         onBack(listener) {
           backListeners.add(listener);
@@ -52,4 +60,6 @@ test("on a phone the lock also takes the Back button and the keyboard", async ()
   expect(mounted()).not.toBeNull();
   expect(backListeners.size).toBe(1);
   expect(dismiss).toHaveBeenCalled();
+  const overlay = within(screen.UNSAFE_getByType(FullWindowOverlay));
+  expect(overlay.getByLabelText("Unlock")).toBeVisible();
 });

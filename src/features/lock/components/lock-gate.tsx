@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard } from "react-native";
 import { useStore } from "zustand";
 import { Covered, useBackButton } from "../../../components/cover";
 import { useDevice } from "../../../core/device-context";
@@ -11,6 +11,7 @@ import { whatShows } from "../domain/lock-machine";
 import { LockScreen } from "../screens/lock-screen";
 import { createLock, LockProvider } from "../store/lock-store";
 import { Curtain } from "./curtain";
+import { TopLayer } from "./top-layer";
 
 /**
  * Mounts its children at the first unlock. From then on it only covers them,
@@ -41,9 +42,7 @@ export function LockGate({ children }: { readonly children: ReactNode }) {
       {/* The curtain alone leaves the focus be, so a field keeps its keyboard through a short absence. */}
       <Covered by={locked ? "lock" : "none"}>{entered && children}</Covered>
       {shows !== "library" && (
-        <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
-          {locked ? <LockScreen /> : <Curtain />}
-        </View>
+        <TopLayer>{locked ? <LockScreen /> : <Curtain />}</TopLayer>
       )}
     </LockProvider>
   );
