@@ -13,16 +13,24 @@ import { createLock, LockProvider } from "../store/lock-store";
 import { Curtain } from "./curtain";
 import { TopLayer } from "./top-layer";
 
+interface Props {
+  /** For a caller that has only just authenticated the owner itself. */
+  readonly startsOpen?: boolean;
+  readonly children: ReactNode;
+}
+
 /**
  * Mounts its children at the first unlock. From then on it only covers them,
  * so that each screen, dialog and running task is as it was after the next.
  */
-export function LockGate({ children }: { readonly children: ReactNode }) {
+export function LockGate({ startsOpen = false, children }: Props) {
   const device = useDevice();
   const library = useLibrary();
-  const [lock] = useState(() =>
-    createLock(device, () => library.state.getState().settings),
-  );
+  const [lock] = useState(() => {
+    const created = createLock(device, () => library.state.getState().settings);
+    if (startsOpen) created.store.setState({ access: "open" });
+    return created;
+  });
   useEffect(() => lock.followPresence(), [lock]);
 
   const lockEnabled = useSetting("lockEnabled");

@@ -1,14 +1,10 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Banner } from "../../../components/banner";
 import { Button } from "../../../components/button";
-import { Panel } from "../../../components/card";
-import { FormScroll } from "../../../components/form/form-scroll";
-import { Ground } from "../../../components/ground";
-import { Mark } from "../../../components/mark";
+import { FrontPage } from "../../../components/front-page";
 import { Text } from "../../../components/text";
 import { useDevice } from "../../../core/device-context";
-import { space } from "../../../theme/metrics";
 import { usePasscodeWatch } from "../components/use-passcode-watch";
 
 const DIRECTIONS = {
@@ -34,49 +30,22 @@ export function NoPasscodeScreen({ onPasscodeSet }: Props) {
   }
 
   return (
-    <Ground>
-      <View style={styles.halves}>
-        <View style={styles.reason}>
-          <Mark size={64} />
-          <Text role="heading" variant="title" style={styles.centred}>
-            Set a passcode
-          </Text>
-          <Text color="second" style={styles.centred}>
-            Macule protects patients' photos with this phone's passcode. Set
-            one, then come back here.
-          </Text>
+    <FrontPage
+      title="Set a passcode"
+      caption="Macule protects patients' photos with this phone's passcode. Set one, then come back here."
+      actions={
+        <Button label="Check again" look="filled" onPress={checkAgain} />
+      }
+    >
+      {stillNone && (
+        <Banner look="warning" message="This phone still has no passcode." />
+      )}
+      {Object.entries(DIRECTIONS).map(([phone, steps]) => (
+        <View key={phone}>
+          <Text variant="strong">{phone}</Text>
+          <Text color="second">{steps}</Text>
         </View>
-        <Panel style={styles.directions}>
-          <FormScroll>
-            {Object.entries(DIRECTIONS).map(([phone, steps]) => (
-              <View key={phone}>
-                <Text variant="strong">{phone}</Text>
-                <Text color="second">{steps}</Text>
-              </View>
-            ))}
-          </FormScroll>
-          {stillNone && (
-            <Banner
-              look="warning"
-              message="This phone still has no passcode."
-            />
-          )}
-          <Button label="Check again" look="filled" onPress={checkAgain} />
-        </Panel>
-      </View>
-    </Ground>
+      ))}
+    </FrontPage>
   );
 }
-
-const styles = StyleSheet.create({
-  halves: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.wide,
-    marginVertical: space.gutter,
-  },
-  reason: { flex: 2, alignItems: "center", gap: space.small },
-  centred: { textAlign: "center" },
-  directions: { flex: 3, maxHeight: "100%" },
-});

@@ -24,7 +24,7 @@ export function Recovery({ problem, onRetry }: Props) {
   if (successor) {
     return (
       <LibraryProvider value={successor}>
-        <LockGate>
+        <LockGate startsOpen>
           <OverlayHost>
             <SuccessorImport onDone={onRetry} />
           </OverlayHost>
