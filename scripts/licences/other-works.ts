@@ -49,6 +49,7 @@ export const OTHER_WORKS: readonly Work[] = [
     "Apache-2.0",
     "The Android Open Source Project",
   ),
+  underTerms("Guava", "Apache-2.0", "The Guava Authors"),
   underTerms("Kotlin", "Apache-2.0", "JetBrains s.r.o. and contributors"),
   underTerms("OkHttp and Okio", "Apache-2.0", "Square, Inc."),
 ];
