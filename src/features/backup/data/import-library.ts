@@ -20,7 +20,7 @@ import {
 import { CancelledError, PREPARING, type ExportPorts, type Job } from "./job";
 import { readPhotos, type OpenedExport } from "./read-export";
 
-export interface ImportOrder {
+interface ImportOrder {
   readonly mode: ImportMode;
   /** Asked before the swap when some images were skipped. False cancels. */
   readonly acceptSkips?: (count: number) => Promise<boolean>;

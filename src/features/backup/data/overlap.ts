@@ -32,7 +32,7 @@ export async function forEachFile<T>(
 }
 
 /** Starts a step once the one before it is done, and doesn't wait for this one. */
-export type HandOn = (step: () => Promise<void>) => Promise<void>;
+type HandOn = (step: () => Promise<void>) => Promise<void>;
 
 /**
  * Lets `work` run one step ahead of the steps that it hands on. When this

@@ -10,6 +10,7 @@ import { toReadableJson } from "../domain/parse-manifest";
 import { inScratch } from "./in-scratch";
 import type { Job } from "./job";
 import { closing, forEachFile, oneStepAhead } from "./overlap";
+import { packZip } from "./pack-zip";
 import type { AddRecord } from "./sealed-records";
 
 const sizeOf = ({ byteSize }: Image) => byteSize;
@@ -30,35 +31,23 @@ export async function writeZips(
   let total = bytesOf(images);
   let done = 0;
 
-  async function placeManifest(folder: Path) {
+  function manifestBytes() {
     const json = encoding.toUtf8(toReadableJson(manifest));
     requireWithin("manifestBytes", json.length);
     total += json.length;
-    await files.write(`${folder}/${MANIFEST_NAME}`, [json]);
+    return json;
   }
 
-  async function readForExport(image: Image) {
-    requireWithin("imageBytes", image.byteSize);
-    return readPhoto(image);
-  }
-
-  /** False when not one of them could be read. */
-  async function placePhotos(folder: Path, load: readonly Image[]) {
-    let placed = false;
-    await requireRoom(files, 2 * bytesOf(load));
-    await forEachFile(load, sizeOf, async (image) => {
-      job.stopIfCancelled();
-      // One bad photo must not stand in the way of backing up all the others.
-      const jpeg = await readForExport(image).catch(() => null);
-      if (jpeg) {
-        await files.write(`${folder}/${entryName(image)}`, [jpeg]);
-        placed = true;
-      } else {
-        unreadable.push(image);
-        total -= image.byteSize;
-      }
-    });
-    return placed;
+  // One bad photo must not stand in the way of backing up all the others.
+  async function readOrLeaveOut(image: Image) {
+    try {
+      requireWithin("imageBytes", image.byteSize);
+      return await readPhoto(image);
+    } catch {
+      unreadable.push(image);
+      total -= image.byteSize;
+      return null;
+    }
   }
 
   // A record's kind depends on what follows it, so each waits for the next.
@@ -87,13 +76,20 @@ export async function writeZips(
   await inScratch(device, (scratch) =>
     oneStepAhead(async (handOn) => {
       for (const [index, load] of [first, ...rest].entries()) {
-        const folder: Path = `${scratch}/${index}`;
-        const zip: Path = `${scratch}/${index}.zip`;
-        if (load === first) await placeManifest(folder);
-        if (!(await placePhotos(folder, load)) && load !== first) continue;
-        await device.zip.pack(folder, zip);
-        await files.remove(folder);
-        await handOn(() => seal(zip));
+        await requireRoom(files, 2 * bytesOf(load));
+        const zip = await packZip(
+          device,
+          `${scratch}/${index}`,
+          async (put) => {
+            if (load === first) await put(MANIFEST_NAME, manifestBytes());
+            await forEachFile(load, sizeOf, async (image) => {
+              job.stopIfCancelled();
+              const jpeg = await readOrLeaveOut(image);
+              if (jpeg) await put(entryName(image), jpeg);
+            });
+          },
+        );
+        if (zip) await handOn(() => seal(zip));
       }
     }),
   );

@@ -1,6 +1,6 @@
 import type { Timestamp } from "../../../core/time/timestamps";
 
-export interface Stamped {
+interface Stamped {
   readonly id: string;
   readonly updatedAt: Timestamp;
 }

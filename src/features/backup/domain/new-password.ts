@@ -7,7 +7,7 @@ export function canonicalPassword(typed: string): string {
   return typed.normalize("NFC");
 }
 
-export interface NewPassword {
+interface NewPassword {
   readonly password: string;
   readonly confirmation: string;
 }

@@ -204,3 +204,14 @@ it("never writes a file that a reader would refuse", async () => {
   await expect(run()).rejects.toThrow("can't be written to an export");
   expect(await folder.list()).toEqual([]);
 });
+
+it("fails if the ZIP library quietly leaves a file out", async () => {
+  const { zip, files } = library.device;
+  const { pack } = zip;
+  zip.pack = async (from, to) => {
+    await files.remove(`${from}/images/${images[0].id}.jpg`);
+    await pack(from, to);
+  };
+  await expect(run()).rejects.toThrow("lacks some of its files");
+  expect(await folder.list()).toEqual([]);
+});
