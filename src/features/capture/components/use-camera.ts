@@ -33,13 +33,15 @@ export function useCamera(): Camera {
   }, []);
 
   useEffect(() => {
-    if (status === "allowed") return;
-    if (status === "asking") {
-      camera
-        .requestPermission()
-        .then((allowed) => setStatus(allowed ? "allowed" : "denied"), onError);
-      return;
-    }
+    if (status !== "asking") return;
+    camera
+      .requestPermission()
+      .then((allowed) => setStatus(allowed ? "allowed" : "denied"), onError);
+  }, [camera, status, onError]);
+
+  useEffect(() => {
+    // Unlocking also sends the app away and back.
+    if (locked || status === "allowed" || status === "asking") return;
     // Android's own question sends the app away and back, so only a leave that
     // began after the answer counts. Otherwise it would ask without end.
     let left = false;
@@ -47,7 +49,7 @@ export function useCamera(): Camera {
       if (state === "background") left = true;
       else if (state === "active" && left) retry();
     });
-  }, [camera, presence, status, retry, onError]);
+  }, [presence, status, locked, retry]);
 
   const active = status === "allowed" && focused && !locked && !away;
   return { status, active, running, onReady: setRunning, onError, retry };
