@@ -33,8 +33,14 @@ export function withGeneratedFiles(device: Device): Device {
   ) {
     const sealer = await sealerOf(device, libraryName);
     const content = (await sealer.unseal(kind, (await files.read(template))!))!;
-    return async (id: string) =>
-      joinBytes(await sealer.seal(kind, { ...content, id }));
+    return async (id: string) => {
+      // Equal thumbnails would be decoded only once, so each ends in its id.
+      const jpeg =
+        kind === "thumbnail"
+          ? joinBytes([content.jpeg, device.encoding.toUtf8(id)])
+          : content.jpeg;
+      return joinBytes(await sealer.seal(kind, { ...content, id, jpeg }));
+    };
   }
 
   function make(
