@@ -11,7 +11,7 @@ import {
 } from "../domain/export-name";
 import { findingOf, imageNamer, type Finding } from "../domain/findings";
 import { estimateFileBytes } from "../domain/limits";
-import { toManifest } from "../domain/manifest";
+import { toManifest, type Manifest } from "../domain/manifest";
 import { DamagedFileError } from "../domain/refusals";
 import { PREPARING, type ExportPorts, type Job } from "./job";
 import { closing } from "./overlap";
@@ -28,6 +28,7 @@ export interface ExportOrder {
 export interface FinishedExport {
   readonly name: string;
   readonly createdAt: Timestamp;
+  readonly scope: Manifest["scope"];
   readonly byteSize: number;
   readonly counts: Counts;
   /** The images that it really holds. */
@@ -115,6 +116,7 @@ export async function exportLibrary(
       name,
       byteSize,
       createdAt: manifest.createdAt,
+      scope: manifest.scope,
       counts: { ...counts, images: held.length },
       imageIds: held.map(({ id }) => id),
       findings: findingOf(
@@ -134,10 +136,11 @@ export async function exportLibrary(
 
 export function recordExport(
   library: Library,
-  { imageIds, createdAt }: FinishedExport,
+  { imageIds, createdAt, scope }: FinishedExport,
 ): Promise<void> {
   return library.edit(() => ({
     markExported: imageIds,
-    settings: { lastExportAt: createdAt },
+    // One patient sent to a colleague is no backup of the library.
+    settings: scope === "full" ? { lastExportAt: createdAt } : {},
   }));
 }

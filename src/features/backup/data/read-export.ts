@@ -11,7 +11,9 @@ import {
   type ListedImage,
   type Manifest,
 } from "../domain/manifest";
+import { withPlainPunctuation } from "../domain/new-password";
 import { parseManifest } from "../domain/parse-manifest";
+import { DamagedFileError } from "../domain/refusals";
 import { inScratch } from "./in-scratch";
 import { PREPARING, type ExportPorts, type Job } from "./job";
 import { closing, oneStepAhead } from "./overlap";
@@ -46,8 +48,7 @@ function fromTheStart<T>(
   });
 }
 
-/** Reads as far as the manifest. */
-export async function openExport(
+async function openWith(
   ports: ExportPorts,
   source: Source,
   password: string,
@@ -76,6 +77,20 @@ export async function openExport(
   });
   job.stopIfCancelled();
   return { source, fileKey, manifest: parseManifest(json) };
+}
+
+/** Reads as far as the manifest. */
+export function openExport(
+  ports: ExportPorts,
+  source: Source,
+  password: string,
+  job: Job,
+): Promise<OpenedExport> {
+  const plain = withPlainPunctuation(password);
+  return openWith(ports, source, password, job).catch((error: unknown) => {
+    if (plain === password || !(error instanceof DamagedFileError)) throw error;
+    return openWith(ports, source, plain, job);
+  });
 }
 
 /**

@@ -7,6 +7,11 @@ export function canonicalPassword(typed: string): string {
   return typed.normalize("NFC");
 }
 
+/** What an iPhone's keyboard makes of ', " and -- while the password is shown, undone. */
+export function withPlainPunctuation(typed: string): string {
+  return typed.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/—/g, "--");
+}
+
 interface NewPassword {
   readonly password: string;
   readonly confirmation: string;

@@ -61,9 +61,19 @@ it("counts images as exported only once told that the file is safe", async () =>
 
   await recordExport(library, finished);
   expect((await library.records.getTotals()).unexportedImages).toBe(1);
+  expect((await library.records.getSettings()).lastExportAt).toBeNull();
+
+  await recordExport(library, await run());
   expect((await library.records.getSettings()).lastExportAt).toMatch(
     /^2026-11-03/,
   );
+});
+
+it("opens with the same keystrokes on a keyboard that curls quotes", async () => {
+  const { name } = await run({ password: `it's "mine"` });
+  const other = await libraryWith();
+  await importBytes(other, folder.bytesOf(name), { password: "it’s “mine”" });
+  expect(await contentsOf(other)).toEqual(await contentsOf(library));
 });
 
 it("carries a photo that spans several records, and reports steady progress", async () => {
