@@ -1,5 +1,6 @@
 import type { Device } from "../device/device";
 import type { Path } from "../device/files";
+import type { SqlConnection } from "../device/sql";
 import { Refusal } from "../errors";
 import { emptyScratch } from "../storage/scratch";
 import { createSealer } from "./files/sealing";
@@ -19,7 +20,7 @@ import {
   type LibraryPaths,
 } from "./library-paths";
 import type { LibraryStore } from "./library-store";
-import { openDatabaseFile } from "./sql/database-file";
+import { openDatabaseFile, requireSound } from "./sql/database-file";
 import { migrate, NewerDatabaseError, schemaVersion } from "./sql/migrations";
 import { DamagedDatabaseError, isDatabaseDamage } from "./sql/open-database";
 import { createSqlStore } from "./sql/sql-store";
@@ -39,16 +40,23 @@ export type Opening =
   | { readonly status: "damaged" }
   | { readonly status: "failed"; readonly error: unknown };
 
-async function discardUnsavedShots({ files }: Device, store: LibraryStore) {
+async function discardUnsavedShots(
+  { files }: Device,
+  store: LibraryStore,
+  database: SqlConnection,
+) {
   const [inTemp, loose] = await Promise.all([
     files.list(TEMP_FOLDER),
     store.listLooseFiles(),
   ]);
-  if (inTemp.length > 0) await files.remove(TEMP_FOLDER);
   const midSave = loose
     .filter(({ cause }) => cause === "save")
     .map(({ filePath }) => filePath);
-  return new Set([...inTemp.map(filePathFor), ...midSave]).size;
+  const { size } = new Set([...inTemp.map(filePathFor), ...midSave]);
+  // Damage may be why they weren't saved, and recovery then offers them again.
+  if (size > 0) await requireSound(database);
+  if (inTemp.length > 0) await files.remove(TEMP_FOLDER);
+  return size;
 }
 
 async function hasBeenUsed({ files }: Device, paths: LibraryPaths) {
@@ -77,7 +85,7 @@ async function openFolder(
     await migrate(database);
     if (isBlank) await device.files.sync([folder]);
     const store = createSqlStore(database);
-    const discardedShots = await discardUnsavedShots(device, store);
+    const discardedShots = await discardUnsavedShots(device, store, database);
     const sealer = createSealer(device, keys.fileKey);
     const library = await assembleLibrary({
       device,

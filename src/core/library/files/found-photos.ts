@@ -1,6 +1,7 @@
 import type { LibraryStore } from "../library-store";
 import type { PhotoFile, PhotoRef } from "../records";
 import type { FileArea } from "./file-area";
+import { readOriginal } from "./originals";
 import type { Origin } from "./sealing";
 import { listStoredPhotos } from "./stored-photos";
 
@@ -10,15 +11,17 @@ export interface FoundPhoto extends PhotoFile {
 }
 
 export interface FoundPhotos {
-  /** Up to `limit` of them, as each has to be decrypted. */
+  /** Up to `limit` of them, as each has to be decrypted. Copies of filed images are removed. */
   list(limit: number): Promise<FoundPhoto[]>;
   erase(photos: readonly PhotoRef[]): Promise<void>;
 }
 
 export function createFoundPhotos(
-  { device: { files, crypto, encoding }, paths, sealer, loose }: FileArea,
+  area: FileArea,
   store: LibraryStore,
 ): FoundPhotos {
+  const { paths, sealer, loose } = area;
+  const { files, crypto, encoding } = area.device;
   const opened = new Map<string, FoundPhoto | null>();
 
   async function open(filePath: string): Promise<FoundPhoto | null> {
@@ -35,6 +38,21 @@ export function createFoundPhotos(
     };
   }
 
+  /** An import brings a photo back under a new name, and leaves its old file behind. */
+  const isCopyOf = (image: PhotoFile | undefined, photo: FoundPhoto) =>
+    image?.sha256 === photo.sha256 &&
+    readOriginal(area, image).then(
+      () => true,
+      () => false,
+    );
+
+  async function erase(photos: readonly PhotoRef[]) {
+    await store.noteLooseFiles(
+      photos.map(({ filePath }) => ({ filePath, cause: "delete" })),
+    );
+    await loose.sweep();
+  }
+
   return {
     async list(limit) {
       // In this order, a file that is being saved is seen in a note or in a row.
@@ -46,24 +64,24 @@ export function createFoundPhotos(
       );
       const ids = new Set(images.map(({ id }) => id));
 
+      const filed = new Map(images.map((image) => [image.id, image]));
       const found: FoundPhoto[] = [];
+      const copies: FoundPhoto[] = [];
       for (const filePath of stored) {
         if (found.length === limit) break;
         if (known.has(filePath)) continue;
         if (!opened.has(filePath)) opened.set(filePath, await open(filePath));
         const photo = opened.get(filePath);
+        if (photo && (await isCopyOf(filed.get(photo.id), photo)))
+          copies.push(photo);
         if (!photo || ids.has(photo.id)) continue;
         ids.add(photo.id);
         found.push(photo);
       }
+      await erase(copies);
       return found;
     },
 
-    async erase(photos) {
-      await store.noteLooseFiles(
-        photos.map(({ filePath }) => ({ filePath, cause: "delete" })),
-      );
-      await loose.sweep();
-    },
+    erase,
   };
 }

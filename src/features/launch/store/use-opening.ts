@@ -3,7 +3,6 @@ import { createStore } from "zustand/vanilla";
 import { useDevice } from "../../../core/device-context";
 import type { Device } from "../../../core/device/device";
 import { openLibrary, type Opening } from "../../../core/library/open-library";
-import { rescueUnsavedShots } from "../../recovery/data/rescue-shots";
 
 interface OpeningState {
   /** Null while it opens. */
@@ -28,10 +27,7 @@ function startOpening(device: Device) {
 
     const { library } = opening;
     await library.database.whenDamaged;
-    await Promise.allSettled([
-      library.close(),
-      rescueUnsavedShots(device.files, library.paths),
-    ]);
+    await library.close().catch(() => {});
     store.setState({ opening: { status: "damaged" } });
   }
 

@@ -6,9 +6,12 @@ import { listStoredPhotos } from "../../../core/library/files/stored-photos";
 import { currentLibraryName } from "../../../core/library/library-folders";
 import { readLibraryKeys } from "../../../core/library/library-keys";
 import {
+  filePathFor,
   journalOf,
   LIBRARIES_FOLDER,
   libraryPaths,
+  TEMP_FOLDER,
+  tempPath,
   type LibraryPaths,
 } from "../../../core/library/library-paths";
 import type {
@@ -25,7 +28,6 @@ import { isDatabaseDamage } from "../../../core/library/sql/open-database";
 import { createSqlStore } from "../../../core/library/sql/sql-store";
 import { copyFile } from "../../../core/storage/copy-file";
 import type { Day } from "../../../core/time/timestamps";
-import { rescueUnsavedShots } from "./rescue-shots";
 
 export interface SnapshotSummary extends LibraryTotals {
   readonly latestImageOn: Day | null;
@@ -75,6 +77,17 @@ export async function describeSnapshot(
     ...(await store.getTotals()),
     latestImageOn: (await store.countImagesByDay({}))[0]?.day ?? null,
   }));
+}
+
+/** Shots that can no longer be saved join the photos that will be offered for filing. */
+async function rescueUnsavedShots(
+  files: Files,
+  paths: LibraryPaths,
+): Promise<void> {
+  const shots = (await files.list(TEMP_FOLDER)).map(filePathFor);
+  for (const filePath of shots)
+    await files.move(tempPath(filePath), paths.image(filePath));
+  await files.sync(shots.map(paths.image));
 }
 
 /** Sets the damaged database aside, and puts the snapshot, or else a blank one, in its place. */

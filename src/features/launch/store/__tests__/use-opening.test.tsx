@@ -5,6 +5,7 @@ import {
   takeShot,
 } from "../../../../../test/test-library";
 import { DeviceProvider } from "../../../../core/device-context";
+import { restoreSnapshot } from "../../../recovery/data/snapshot-restore";
 import { useOpening } from "../use-opening";
 
 const PATIENTLY = { timeout: 20_000 };
@@ -48,7 +49,14 @@ it("gives up a library that proves damaged, and keeps its unsaved shots for fili
     () => expect(result.current.opening.status).toBe("damaged"),
     PATIENTLY,
   );
-  expect(
-    await device.files.size(library.paths.image(shot.filePath)),
-  ).toBeGreaterThan(shot.byteSize);
+
+  await restoreSnapshot(device);
+  act(() => result.current.reopen());
+  await waitFor(
+    () => expect(result.current.opening?.status).toBe("open"),
+    PATIENTLY,
+  );
+  expect(await result.current.opening.library.found.list(10)).toMatchObject([
+    { id: shot.id },
+  ]);
 });

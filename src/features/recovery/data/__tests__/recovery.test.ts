@@ -1,3 +1,4 @@
+import { exportBytes, importBytes } from "../../../../../test/exports";
 import { atEveryCall, FAULTS, outline } from "../../../../../test/faults";
 import {
   afterPowerCut,
@@ -20,6 +21,7 @@ import {
   moveLesion,
 } from "../../../../core/library/edits/lesion-edits";
 import { erasePatient } from "../../../../core/library/edits/patient-edits";
+import { listStoredPhotos } from "../../../../core/library/files/stored-photos";
 import { markSuccessorReady } from "../../../../core/library/library-folders";
 import {
   openLibrary,
@@ -124,6 +126,45 @@ describe("a damaged database", () => {
     await expect(refreshSnapshot(again)).rejects.toBeDefined();
     await again.database.whenDamaged;
     expect(await describeSnapshot(device)).toMatchObject({ images: 1 });
+  });
+
+  it("keeps the batch whose Save it stopped, on whichever page the damage lies", async () => {
+    let stoppedSaves = 0;
+    for (let page = 2; page < 16; page++) {
+      const { device, owner, ...first } = await withSnapshot();
+      await first.library.close();
+      await scribble(device, first.library.paths.database, page * 4096 + 100);
+      const { library } = await openLibrary(device);
+      if (!library) continue;
+      const shot = await takeShot(library, owner);
+      const saved = await saveShots(library, owner.patientId, [shot]).then(
+        () => true,
+        () => false,
+      );
+      await library.close();
+      if (saved) continue;
+
+      stoppedSaves += 1;
+      expect(await openLibrary(device)).toEqual({ status: "damaged" });
+      await restoreSnapshot(device);
+      const restored = await openTestLibrary(device);
+      expect(ids(await restored.library.found.list(10))).toEqual([shot.id]);
+    }
+    expect(stoppedSaves).toBeGreaterThan(2);
+  });
+
+  it("leaves no second copy of a photo that an import has brought back", async () => {
+    const clinic = await withSnapshot();
+    await savePhoto(clinic.library, clinic.owner);
+    const exported = await exportBytes(clinic.library);
+    await damage(clinic);
+    await restoreSnapshot(clinic.device);
+    const { library } = await openTestLibrary(clinic.device);
+    await importBytes(library, exported);
+    expect(await library.found.list(10)).toEqual([]);
+    expect(
+      await listStoredPhotos(clinic.device.files, library.paths),
+    ).toHaveLength(2);
   });
 
   it("includes one that has gone missing", async () => {
