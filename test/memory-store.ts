@@ -5,9 +5,14 @@ import type {
   Page,
   PatientFilter,
 } from "../src/core/library/library-store";
+import {
+  patientSearchTerms,
+  patientSearchText,
+  unpunctuated,
+} from "../src/core/library/patient-search";
 import type { Image, Lesion, Patient } from "../src/core/library/records";
 import { DEFAULT_SETTINGS } from "../src/core/library/settings";
-import { fold, matchesSearch, naturalSortKey } from "../src/core/text/folding";
+import { fold, naturalSortKey } from "../src/core/text/folding";
 import { dayOf } from "../src/core/time/timestamps";
 import { aLesion, anImage, aPatient } from "./builders";
 
@@ -105,8 +110,10 @@ export function createMemoryStore(): LibraryStore {
 
   const findPatients = ({ search = "", dueBy }: PatientFilter) =>
     patients
-      .filter(({ label, name, recordNumber }) =>
-        matchesSearch([label, name, recordNumber].join(" "), search),
+      .filter((patient) =>
+        patientSearchTerms(search).every((term) =>
+          patientSearchText(patient).includes(term),
+        ),
       )
       .map(summarize)
       .filter(
@@ -135,7 +142,7 @@ export function createMemoryStore(): LibraryStore {
             fold(other.label) === fold(label) ||
             (recordNumber !== null &&
               other.recordNumber !== null &&
-              fold(other.recordNumber) === fold(recordNumber)),
+              unpunctuated(other.recordNumber) === unpunctuated(recordNumber)),
         )
         .sort(byLabel),
     getLesion: async (id) => lesions.find((lesion) => lesion.id === id) ?? null,

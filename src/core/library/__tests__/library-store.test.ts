@@ -105,14 +105,22 @@ describe.each([
     expect(await labels({}, { offset: 2, limit: 2 })).toEqual(["P-2", "p-10"]);
   });
 
-  it.each(["p-01", "  ELODIE  ", "e\u0301lodie", "o'brien élodie", "ab  100"])(
-    "finds the patient by %j",
-    async (search) => {
-      await addLabels("Other");
-      expect(await labels({ search })).toEqual(["P-01"]);
-      expect(await store.countPatients({ search })).toBe(1);
-    },
-  );
+  it.each([
+    "p-01",
+    "  ELODIE  ",
+    "e\u0301lodie",
+    "o'brien élodie",
+    "ab  100",
+    "O'Brien, Élodie",
+    "obrien",
+    "P01",
+    "AB-100",
+    "ab100",
+  ])("finds the patient by %j", async (search) => {
+    await addLabels("Other");
+    expect(await labels({ search })).toEqual(["P-01"]);
+    expect(await store.countPatients({ search })).toBe(1);
+  });
 
   it.each(["%", "_", '"', "';--", "\\"])(
     "searches for %j as plain text",
@@ -142,7 +150,7 @@ describe.each([
   it("finds namesakes by label or record number", async () => {
     await addLabels("Other");
     expect(await store.findNamesakes(" p-01", null)).toEqual([patient]);
-    expect(await store.findNamesakes("New", "ab 100")).toEqual([patient]);
+    expect(await store.findNamesakes("New", "ab-100")).toEqual([patient]);
     expect(await store.findNamesakes("New", null)).toEqual([]);
   });
 

@@ -1,6 +1,6 @@
 import type { SqlValue } from "../../device/sql";
-import { searchTerms } from "../../text/folding";
 import type { ImageFilter, Page, PatientFilter } from "../library-store";
+import { patientSearchTerms } from "../patient-search";
 
 /** A test with one parameter. It is left out when that is undefined. */
 type Condition = readonly [sql: string, param: SqlValue | undefined];
@@ -18,7 +18,7 @@ function allOf(conditions: readonly Condition[]) {
 
 export function patientsMatching({ search = "", dueBy }: PatientFilter) {
   return allOf([
-    ...searchTerms(search).map((term): Condition => [
+    ...patientSearchTerms(search).map((term): Condition => [
       "instr(searchText, ?) > 0",
       term,
     ]),

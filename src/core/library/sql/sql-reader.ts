@@ -8,6 +8,7 @@ import type {
   LibraryTotals,
   PatientSummary,
 } from "../library-store";
+import { unpunctuated } from "../patient-search";
 import { DEFAULT_SETTINGS } from "../settings";
 import {
   imagesMatching,
@@ -98,7 +99,7 @@ export function createSqlReader(connection: SqlConnection): LibraryReader {
       const rows = await connection.query(
         `SELECT ${patients.fields} FROM patients
           WHERE foldedLabel = ? OR foldedRecordNumber = ? ORDER BY sortKey, id`,
-        [fold(label), recordNumber && fold(recordNumber)],
+        [fold(label), recordNumber && unpunctuated(recordNumber)],
       );
       return rows.map(patients.fromRow);
     },

@@ -1,6 +1,7 @@
 import type { SqlRow, SqlStatement, SqlValue } from "../../device/sql";
 import { fold, naturalSortKey } from "../../text/folding";
 import { dayOf } from "../../time/timestamps";
+import { patientSearchText, unpunctuated } from "../patient-search";
 import type { Image, Lesion, Patient } from "../records";
 
 /** Every field of the record is a column. SQLite stores a flag as 0 or 1. */
@@ -71,11 +72,10 @@ export const patients = table<Patient>(
   },
   {
     sortKey: ({ label }) => naturalSortKey(label),
-    searchText: ({ label, name, recordNumber }) =>
-      fold([label, name, recordNumber].join(" ")),
+    searchText: patientSearchText,
     foldedLabel: ({ label }) => fold(label),
     foldedRecordNumber: ({ recordNumber }) =>
-      recordNumber && fold(recordNumber),
+      recordNumber && unpunctuated(recordNumber),
   },
 );
 

@@ -1,3 +1,4 @@
+import { unpunctuated } from "../../../core/library/patient-search";
 import type { Patient, PatientDetails } from "../../../core/library/records";
 import {
   labelProblem,
@@ -74,15 +75,15 @@ export function namesakeWarning(
   saved: PatientDetails | null,
   namesakes: readonly Patient[],
 ): string | null {
-  function sharing(field: "label" | "recordNumber") {
+  function sharing(field: "label" | "recordNumber", plain: typeof fold) {
     const valueOf = (patient: PatientDetails | null) =>
-      fold(patient?.[field] ?? "");
+      plain(patient?.[field] ?? "");
     const value = valueOf(details);
     if (value === "" || value === valueOf(saved)) return undefined;
     return namesakes.find((other) => valueOf(other) === value);
   }
-  const byLabel = sharing("label");
-  const byNumber = sharing("recordNumber");
+  const byLabel = sharing("label", fold);
+  const byNumber = sharing("recordNumber", unpunctuated);
   if (!byLabel && !byNumber) return null;
   return [
     byLabel && `Another patient already has the label “${byLabel.label}”.`,

@@ -85,7 +85,7 @@ it("warns of a label or record number only when it is newly shared", () => {
   expect(namesakeWarning(twin, null, [other])).toMatch("label “P-01”");
   expect(namesakeWarning(twin, twin, [other, twin])).toBeNull();
   expect(
-    namesakeWarning({ ...twin, recordNumber: "77" }, twin, [other]),
+    namesakeWarning({ ...twin, recordNumber: "7 7" }, twin, [other]),
   ).toMatch("record number 77");
 });
 
