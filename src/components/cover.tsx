@@ -1,12 +1,15 @@
 import {
   createContext,
   use,
+  useCallback,
   useEffect,
   useEffectEvent,
+  useRef,
   type ReactNode,
 } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDevice } from "../core/device-context";
+import { moveFocusTo, PressReport, type ViewRef } from "./focus";
 
 type Cover = "none" | "dialog" | "lock";
 
@@ -22,19 +25,31 @@ interface Props {
   readonly children: ReactNode;
 }
 
-/** Keeps its children mounted, but out of reach of touch, keys and screen readers. */
+/**
+ * Keeps its children mounted, but out of reach of touch, keys and screen readers.
+ * Afterwards the focus goes back to the control that was pressed last.
+ */
 export function Covered({ by, children }: Props) {
   const outer = useCover();
   const covered = by !== "none";
+  const pressed = useRef<ViewRef>(null);
+  const notePress = useCallback((control: ViewRef) => {
+    pressed.current = control;
+  }, []);
+  const cover = outer === "lock" || !covered ? outer : by;
+  useEffect(() => {
+    if (cover === "none") moveFocusTo(pressed.current?.current);
+  }, [cover]);
+
   return (
-    <CoverContext value={outer === "lock" || !covered ? outer : by}>
+    <CoverContext value={cover}>
       <View
         collapsable={false}
         aria-hidden={covered}
         inert={covered}
         style={[styles.layer, covered && styles.covered]}
       >
-        {children}
+        <PressReport value={notePress}>{children}</PressReport>
       </View>
     </CoverContext>
   );

@@ -3,6 +3,7 @@ import {
   KeyboardAvoidingView,
   StyleSheet,
   View,
+  type ViewProps,
   type ViewStyle,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -21,6 +22,20 @@ export function useSafePadding(): ViewStyle {
   };
 }
 
+/** Gives up the keyboard's room, less the home bar's, which the keyboard covers. */
+export function AboveKeyboard({ style, children }: ViewProps) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[styles.fill, style]}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
 interface Props {
   readonly tone?: Tone;
   readonly children: ReactNode;
@@ -31,12 +46,9 @@ export function Ground({ tone = "light", children }: Props) {
   const padding = useSafePadding();
   return (
     <ToneContext value={tone}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, { backgroundColor: palettes[tone].page }]}
-      >
+      <AboveKeyboard style={{ backgroundColor: palettes[tone].page }}>
         <View style={[styles.fill, padding]}>{children}</View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </ToneContext>
   );
 }

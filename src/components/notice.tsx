@@ -1,10 +1,13 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { corner, space } from "../theme/metrics";
 import { usePalette } from "../theme/tone";
 import { Glyph } from "./glyph";
 import { Text } from "./text";
+
+/** A lower pane, such as the one above the keyboard, keeps its room for the words. */
+const HEIGHT_FOR_ICON = 170;
 
 interface Props {
   readonly icon: LucideIcon;
@@ -17,14 +20,20 @@ interface Props {
 /** Fills a pane that is empty, or that can't show its content. */
 export function Notice({ icon, title, message, children }: Props) {
   const palette = usePalette();
+  const [roomy, setRoomy] = useState(true);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) =>
+        setRoomy(nativeEvent.layout.height >= HEIGHT_FOR_ICON)
+      }
       contentContainerStyle={styles.notice}
     >
-      <View style={[styles.disc, { backgroundColor: palette.selected }]}>
-        <Glyph icon={icon} size={26} color="action" />
-      </View>
+      {roomy && (
+        <View style={[styles.disc, { backgroundColor: palette.selected }]}>
+          <Glyph icon={icon} size={26} color="action" />
+        </View>
+      )}
       <Text variant="section" role="heading" style={styles.words}>
         {title}
       </Text>

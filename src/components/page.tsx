@@ -6,6 +6,7 @@ import type { Tone } from "../theme/colors";
 import { size, space } from "../theme/metrics";
 import { Button } from "./button";
 import { Ground } from "./ground";
+import { OpeningTitle } from "./opening-title";
 import { Text } from "./text";
 
 export function BackButton({ onPress }: { readonly onPress?: () => void }) {
@@ -43,7 +44,7 @@ export function Page({
     <Ground tone={tone}>
       <View style={styles.bar}>
         {leading}
-        <View style={styles.titles}>
+        <OpeningTitle style={styles.titles}>
           <Text
             role="heading"
             aria-level={1}
@@ -57,7 +58,7 @@ export function Page({
               {subtitle}
             </Text>
           ) : null}
-        </View>
+        </OpeningTitle>
         {actions}
       </View>
       <View style={styles.content}>{children}</View>

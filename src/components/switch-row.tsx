@@ -1,6 +1,8 @@
+import Check from "lucide-react-native/icons/check";
 import { StyleSheet, View } from "react-native";
 import { corner, space } from "../theme/metrics";
 import { usePalette } from "../theme/tone";
+import { Glyph } from "./glyph";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -40,10 +42,23 @@ export function SwitchRow({ label, hint, on, onChange, disabled }: Props) {
         style={[
           styles.track,
           on && styles.on,
-          { backgroundColor: on ? palette.action : palette.fieldBorder },
+          on
+            ? { backgroundColor: palette.action, borderColor: palette.action }
+            : {
+                backgroundColor: palette.input,
+                borderColor: palette.fieldBorder,
+              },
         ]}
       >
-        <View style={[styles.thumb, { backgroundColor: palette.onAction }]} />
+        {on ? (
+          <View style={[styles.thumb, { backgroundColor: palette.onAction }]}>
+            <Glyph icon={Check} size={16} color="action" />
+          </View>
+        ) : (
+          <View
+            style={[styles.dot, { backgroundColor: palette.fieldBorder }]}
+          />
+        )}
       </View>
     </Touchable>
   );
@@ -52,7 +67,20 @@ export function SwitchRow({ label, hint, on, onChange, disabled }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.medium },
   words: { flex: 1 },
-  track: { width: 50, padding: 3, borderRadius: corner.round },
+  track: {
+    width: 52,
+    height: 32,
+    justifyContent: "center",
+    padding: space.hair,
+    borderWidth: 2,
+    borderRadius: corner.round,
+  },
   on: { alignItems: "flex-end" },
-  thumb: { width: 24, height: 24, borderRadius: corner.round },
+  thumb: { padding: space.tight, borderRadius: corner.round },
+  dot: {
+    width: 16,
+    height: 16,
+    margin: space.tight,
+    borderRadius: corner.round,
+  },
 });

@@ -1,12 +1,16 @@
+import { use, useRef } from "react";
 import {
   Pressable,
   StyleSheet,
   type KeyDownEvent,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from "react-native";
 import { size } from "../theme/metrics";
+import { PressReport } from "./focus";
+import { useStrayTap } from "./use-stray-tap";
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -24,18 +28,30 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps) {
+  const control = useRef<View>(null);
+  const report = use(PressReport);
+  const { noteTouch, wasStray } = useStrayTap(props["aria-label"]);
+
+  function press() {
+    if (wasStray()) return;
+    report(control);
+    onPress();
+  }
+
   // Pressable gives the space bar to buttons only.
   function pressOnSpace(event: KeyDownEvent) {
     if (role === "button" || disabled || event.nativeEvent.key !== " ") return;
     event.preventDefault();
-    onPress();
+    press();
   }
 
   return (
     <Pressable
+      ref={control}
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onTouchStart={noteTouch}
+      onPress={press}
       onKeyDown={pressOnSpace}
       style={({ pressed }) => [
         styles.target,

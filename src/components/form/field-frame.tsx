@@ -1,9 +1,15 @@
 import { use, useRef, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  View,
+  type FocusEvent,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { space } from "../../theme/metrics";
 import { Text } from "../text";
 import { useAnnouncement } from "../use-announcement";
-import { FocusReport } from "./form-scroll";
+import { FieldSight } from "./form-scroll";
 
 export interface FieldFrameProps {
   readonly label: string;
@@ -14,7 +20,10 @@ export interface FieldFrameProps {
 }
 
 interface Props extends FieldFrameProps {
-  readonly children: (focus: { onFocus(): void; onBlur(): void }) => ReactNode;
+  readonly children: (focus: {
+    onFocus(event: FocusEvent): void;
+    onBlur(): void;
+  }) => ReactNode;
 }
 
 /** A label above one or more inputs, and their error below. */
@@ -26,7 +35,8 @@ export function FieldFrame({
   children,
 }: Props) {
   const frame = useRef<View>(null);
-  const report = use(FocusReport);
+  const message = useRef<View>(null);
+  const sight = use(FieldSight);
   useAnnouncement(error);
   return (
     <View ref={frame} collapsable={false} style={[styles.frame, frameStyle]}>
@@ -41,13 +51,21 @@ export function FieldFrame({
         )}
       </View>
       {children({
-        onFocus: () => report(frame.current),
-        onBlur: () => report(null),
+        onFocus: ({ currentTarget }) =>
+          sight.keep({ frame: frame.current, part: currentTarget }),
+        onBlur: () => sight.keep(null),
       })}
       {error ? (
-        <Text role="alert" variant="label" color="danger">
-          {error}
-        </Text>
+        <View
+          ref={message}
+          onLayout={() =>
+            sight.show({ frame: frame.current, part: message.current })
+          }
+        >
+          <Text role="alert" variant="label" color="danger">
+            {error}
+          </Text>
+        </View>
       ) : null}
     </View>
   );
@@ -55,5 +73,5 @@ export function FieldFrame({
 
 const styles = StyleSheet.create({
   frame: { gap: space.tight },
-  heading: { flexDirection: "row", gap: space.small },
+  heading: { flexDirection: "row", flexWrap: "wrap", columnGap: space.small },
 });

@@ -1,17 +1,26 @@
-import { createContext, useCallback, useRef, type ReactNode } from "react";
+import { createContext, useMemo, useRef, type ReactNode } from "react";
 import {
   ScrollView,
   StyleSheet,
   View,
+  type HostInstance,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
 import { space } from "../../theme/metrics";
 
-/** A field reports itself here when it gains the focus, and null when it loses it. */
-export const FocusReport = createContext<(field: View | null) => void>(
-  () => {},
-);
+interface Field {
+  /** Its label, inputs and error. */
+  readonly frame: HostInstance | null;
+  /** The part to show when there is no room for it all. */
+  readonly part: HostInstance | null;
+}
+
+/** How a field asks to be seen: once, or for as long as it has the focus. */
+export const FieldSight = createContext({
+  show(_field: Field) {},
+  keep(_field: Field | null) {},
+});
 
 interface Props {
   readonly style?: StyleProp<ViewStyle>;
@@ -19,22 +28,37 @@ interface Props {
   readonly children: ReactNode;
 }
 
-/** Scrolls, and keeps the focused field in sight when the keyboard takes its room. */
+/** Scrolls, and keeps in sight a new error, and the focused field when the keyboard takes its room. */
 export function FormScroll({ style, contentStyle, children }: Props) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const focused = useRef<View>(null);
+  const focused = useRef<Field>(null);
   const window = useRef({ top: 0, height: 0 });
 
-  const reveal = useCallback((field: View | null) => {
-    focused.current = field;
-    if (!content.current) return;
-    field?.measureLayout(content.current, (_x, y, _width, fieldHeight) => {
-      const { top, height } = window.current;
-      const nearest = Math.min(y, Math.max(top, y + fieldHeight - height));
-      if (height > 0 && nearest !== top)
-        scroller.current?.scrollTo({ y: nearest, animated: false });
-    });
+  const sight = useMemo(() => {
+    function show({ frame, part }: Field) {
+      const form = content.current;
+      if (!form) return;
+      frame?.measureLayout(form, (_x, frameY, _width, frameHeight) =>
+        part?.measureLayout(form, (_partX, partY, _partWidth, partHeight) => {
+          const { top, height } = window.current;
+          const nearest = (from: number, y: number, tall: number) =>
+            Math.min(y, Math.max(from, y + tall - height));
+          const y = nearest(
+            nearest(top, frameY, frameHeight),
+            partY,
+            partHeight,
+          );
+          if (height > 0 && y !== top)
+            scroller.current?.scrollTo({ y, animated: false });
+        }),
+      );
+    }
+    function keep(field: Field | null) {
+      focused.current = field;
+      if (field) show(field);
+    }
+    return { show, keep };
   }, []);
 
   return (
@@ -49,7 +73,7 @@ export function FormScroll({ style, contentStyle, children }: Props) {
       }}
       onLayout={({ nativeEvent }) => {
         window.current.height = nativeEvent.layout.height;
-        reveal(focused.current);
+        sight.keep(focused.current);
       }}
     >
       <View
@@ -57,7 +81,7 @@ export function FormScroll({ style, contentStyle, children }: Props) {
         collapsable={false}
         style={[styles.content, contentStyle]}
       >
-        <FocusReport value={reveal}>{children}</FocusReport>
+        <FieldSight value={sight}>{children}</FieldSight>
       </View>
     </ScrollView>
   );

@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import { useState, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { corner, size, space } from "../../theme/metrics";
 import { usePalette } from "../../theme/tone";
@@ -11,8 +11,17 @@ export interface InputProps extends TextInputProps {
 }
 
 /** Correction and autofill are off, so that the keyboard isn't taught patients' names. */
-export function Input({ label, invalid = false, style, ...props }: InputProps) {
+export function Input({
+  label,
+  invalid = false,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps) {
   const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const edge = palette[invalid ? "danger" : focused ? "action" : "fieldBorder"];
   return (
     <TextInput
       aria-label={label}
@@ -24,14 +33,24 @@ export function Input({ label, invalid = false, style, ...props }: InputProps) {
       disableFullscreenUI
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       placeholderTextColor={palette.muted}
+      onFocus={(event) => {
+        setFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
       style={[
         typeStyles.input,
         styles.input,
         props.multiline && styles.multiline,
+        focused && styles.focused,
         {
           color: palette.main,
           backgroundColor: palette.input,
-          borderColor: invalid ? palette.danger : palette.fieldBorder,
+          borderColor: edge,
+          outlineColor: edge,
         },
         style,
       ]}
@@ -48,6 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.field,
     borderWidth: 1,
   },
+  focused: { outlineStyle: "solid", outlineWidth: 2, outlineOffset: -2 },
   multiline: {
     height: size.field * 2,
     paddingVertical: space.medium,

@@ -33,7 +33,7 @@ export function SearchField({ label, value, onChange, style }: Props) {
         enterKeyHint="search"
         value={value}
         onChangeText={type}
-        style={styles.input}
+        style={[styles.input, value !== "" && styles.erasable]}
       />
       <View style={styles.glass}>
         <Glyph icon={Search} size={18} color="muted" />
@@ -54,7 +54,8 @@ export function SearchField({ label, value, onChange, style }: Props) {
 
 const styles = StyleSheet.create({
   field: { justifyContent: "center" },
-  input: { minHeight: size.touch, paddingLeft: 38, paddingRight: size.touch },
+  input: { minHeight: size.touch, paddingLeft: 38 },
+  erasable: { paddingRight: size.touch },
   glass: { position: "absolute", left: space.medium, pointerEvents: "none" },
   erase: { position: "absolute", right: 0 },
 });

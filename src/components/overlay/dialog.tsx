@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { dialogScrim } from "../../theme/colors";
 import { space } from "../../theme/metrics";
 import { Appear } from "../appear";
 import { Panel } from "../card";
 import { useBackButton } from "../cover";
 import { FormScroll } from "../form/form-scroll";
-import { useSafePadding } from "../ground";
+import { AboveKeyboard, useSafePadding } from "../ground";
+import { OpeningTitle } from "../opening-title";
 import { Text } from "../text";
 import { useAnnouncement } from "../use-announcement";
 import { Overlay } from "./overlay";
@@ -20,7 +21,7 @@ interface Props {
    * A "question" has its actions below. The others have them beside the title,
    * clear of the keyboard; a "list" fills the height and scrolls by itself.
    */
-  readonly layout?: "question" | "form" | "list";
+  readonly layout?: "question" | "form" | "menu" | "list";
   readonly children: ReactNode;
 }
 
@@ -36,7 +37,7 @@ export function DialogCard({
   useAnnouncement(title);
   return (
     <Appear style={styles.scrim}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard>
         <View style={[styles.centre, padding]}>
           <Panel
             role="dialog"
@@ -45,14 +46,15 @@ export function DialogCard({
             style={[styles.card, styles[layout]]}
           >
             <View style={styles.row}>
-              <Text
-                role="heading"
-                variant="section"
-                numberOfLines={3}
-                style={styles.fill}
-              >
-                {title}
-              </Text>
+              <OpeningTitle style={styles.fill}>
+                <Text
+                  role="heading"
+                  variant="section"
+                  numberOfLines={layout === "question" ? 3 : 2}
+                >
+                  {title}
+                </Text>
+              </OpeningTitle>
               {layout !== "question" && actions}
             </View>
             {layout === "list" ? (
@@ -65,7 +67,7 @@ export function DialogCard({
             )}
           </Panel>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Appear>
   );
 }
@@ -90,8 +92,9 @@ const styles = StyleSheet.create({
   },
   card: { width: "100%", flexShrink: 1 },
   question: { maxWidth: 460 },
-  form: { maxWidth: 620 },
-  list: { maxWidth: 620, flex: 1 },
+  form: { maxWidth: 620, paddingTop: space.medium },
+  menu: { maxWidth: 380, paddingTop: space.medium },
+  list: { maxWidth: 620, flex: 1, paddingVertical: space.medium },
   body: { flexGrow: 0 },
   row: { flexDirection: "row", alignItems: "center", gap: space.small },
   footer: { flexWrap: "wrap", justifyContent: "flex-end" },

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { space } from "../../theme/metrics";
+import { size, space } from "../../theme/metrics";
 import { Button } from "../button";
 import { Dialog } from "./dialog";
 
@@ -33,9 +33,9 @@ export function Menu({ title, items }: Props) {
       {open && (
         <Dialog
           title={title}
-          layout="form"
+          layout="menu"
           onDismiss={close}
-          actions={<Button label="Close" look="plain" onPress={close} />}
+          actions={<Button label="Close" onPress={close} />}
         >
           <View style={styles.items}>
             {items.map(({ label, icon, danger, onPress }) => (
@@ -59,6 +59,6 @@ export function Menu({ title, items }: Props) {
 }
 
 const styles = StyleSheet.create({
-  items: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
-  item: { width: "49%", minHeight: 52, justifyContent: "flex-start" },
+  items: { gap: space.small },
+  item: { minHeight: size.field, justifyContent: "flex-start" },
 });

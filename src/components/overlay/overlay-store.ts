@@ -19,8 +19,10 @@ export function createOverlays() {
     store,
     newKey,
     show(key: string, layer: ReactNode) {
-      store.setState(({ layers }) => ({
+      store.setState(({ layers, toast }) => ({
         layers: new Map(layers).set(key, layer),
+        // Old news would lie over a new dialog's buttons.
+        toast: layers.has(key) ? toast : null,
       }));
     },
     hide(key: string) {

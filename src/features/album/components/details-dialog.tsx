@@ -17,7 +17,7 @@ export function DetailsDialog({ image, onClose }: Props) {
       title="Image details"
       layout="form"
       onDismiss={onClose}
-      actions={<Button label="Close" look="plain" onPress={onClose} />}
+      actions={<Button label="Close" onPress={onClose} />}
     >
       <View style={styles.facts}>
         {Object.entries(imageFacts(image)).map(([name, value]) => (
@@ -35,5 +35,5 @@ export function DetailsDialog({ image, onClose }: Props) {
 
 const styles = StyleSheet.create({
   facts: { flexDirection: "row", flexWrap: "wrap", rowGap: space.medium },
-  fact: { width: "33%", paddingRight: space.medium },
+  fact: { minWidth: "33%", maxWidth: "100%", paddingRight: space.medium },
 });

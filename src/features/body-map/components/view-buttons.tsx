@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { Text } from "../../../components/text";
 import { Touchable } from "../../../components/touchable";
-import { size } from "../../../theme/metrics";
+import { corner, size, space } from "../../../theme/metrics";
 import { useMotion } from "../../../theme/motion";
 import { usePalette } from "../../../theme/tone";
 import { nearestView, VIEW_NAMES } from "../domain/pose";
@@ -40,6 +40,12 @@ export function ViewButtons({ poses, place }: Props) {
           >
             {name}
           </Text>
+          <View
+            style={[
+              styles.underline,
+              name === current && { backgroundColor: palette.action },
+            ]}
+          />
         </Touchable>
       ))}
     </View>
@@ -49,5 +55,10 @@ export function ViewButtons({ poses, place }: Props) {
 const styles = StyleSheet.create({
   beside: { width: size.bar, borderLeftWidth: 1 },
   below: { flexDirection: "row", borderTopWidth: 1 },
+  underline: {
+    width: space.gutter,
+    height: space.hair,
+    borderRadius: corner.round,
+  },
   button: { flex: 1, alignItems: "center", justifyContent: "center" },
 });

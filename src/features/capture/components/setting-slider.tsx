@@ -4,7 +4,7 @@ import { Button } from "../../../components/button";
 import { Slider } from "../../../components/slider";
 import { Text } from "../../../components/text";
 import type { Range } from "../../../core/device/camera";
-import { size } from "../../../theme/metrics";
+import { size, space } from "../../../theme/metrics";
 
 const UNSUPPORTED = "Auto only on this camera";
 
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "flex-end",
   },
-  words: { flex: 1 },
+  // They reach into the blank top of the slider's target, so large text needs no more room.
+  words: { flex: 1, marginBottom: -space.small },
 });

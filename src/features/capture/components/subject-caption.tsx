@@ -29,24 +29,22 @@ export function SubjectCaption({ patient, lesion, round }: Props) {
       <Text role="heading" variant="label" color="second" numberOfLines={1}>
         {dotted(patient.label, patient.name)}
       </Text>
-      <View style={[styles.row, styles.wrapping]}>
-        <View style={styles.row}>
-          {lesion && (
-            <Tag
-              label={progress ?? String(lesion.number)}
-              look="filled"
-              icon={progress && photographed.has(lesion.id) ? Check : undefined}
-            />
-          )}
-          <Text
-            variant="strong"
-            color={lesion ? "main" : "warning"}
-            numberOfLines={2}
-            style={styles.label}
-          >
-            {lesion?.label ?? "No lesion chosen"}
-          </Text>
-        </View>
+      <View style={styles.row}>
+        {lesion && (
+          <Tag
+            label={progress ?? String(lesion.number)}
+            look="filled"
+            icon={progress && photographed.has(lesion.id) ? Check : undefined}
+          />
+        )}
+        <Text
+          variant="strong"
+          color={lesion ? "main" : "warning"}
+          numberOfLines={2}
+          style={styles.label}
+        >
+          {lesion?.label ?? "No lesion chosen"}
+        </Text>
         {lesion && (
           <Text variant="caption" color="second" numberOfLines={2}>
             {siteName(lesion)}
@@ -72,11 +70,10 @@ const styles = StyleSheet.create({
     backgroundColor: photoColors.scrim,
   },
   row: {
-    flexShrink: 1,
+    flexWrap: "wrap",
     flexDirection: "row",
     alignItems: "center",
     columnGap: space.tight + space.hair,
   },
-  wrapping: { flexWrap: "wrap" },
   label: { flexShrink: 1 },
 });

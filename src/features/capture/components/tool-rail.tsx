@@ -1,17 +1,12 @@
 import History from "lucide-react-native/icons/history";
 import MapPin from "lucide-react-native/icons/map-pin";
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "../../../components/chip";
 import { BackButton } from "../../../components/page";
 import { ToolButton } from "../../../components/tool-button";
+import { useTextScale } from "../../../components/use-text-scale";
 import type { Range } from "../../../core/device/camera";
 import { space } from "../../../theme/metrics";
-import { MAX_TEXT_SCALE } from "../../../theme/type";
 import {
   exposureText,
   focusText,
@@ -32,8 +27,7 @@ interface Props {
 
 export function ToolRail({ capture, onOpen }: Props) {
   const { capabilities, settings, kind, adjust, changeKind } = capture;
-  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
-  const width = WIDTH.rest + WIDTH.words * Math.max(1, textScale);
+  const width = WIDTH.rest + WIDTH.words * useTextScale();
   return (
     <View style={[styles.rail, { width }]}>
       <View style={styles.tools}>
@@ -94,7 +88,7 @@ export function ToolRail({ capture, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  rail: { paddingVertical: space.small },
+  rail: { paddingTop: space.small, paddingBottom: space.tight },
   tools: { flexDirection: "row", alignItems: "center", gap: space.hair },
   tool: { flex: 1, paddingHorizontal: 0 },
   sliders: { flexGrow: 1, justifyContent: "center" },

@@ -1,6 +1,6 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import Plus from "lucide-react-native/icons/plus";
-import { useMemo } from "react";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/button";
 import { Notice } from "../../../components/notice";
@@ -10,10 +10,12 @@ import { LesionList, type LesionListProps } from "./lesion-list";
 
 interface Props extends LesionListProps {
   readonly onAdd: () => void;
+  /** Goes beside "Add lesion". */
+  readonly action?: ReactNode;
 }
 
 /** Lesion cards and the body side by side, each following the choice made on the other. */
-export function LesionBrowser({ onAdd, ...list }: Props) {
+export function LesionBrowser({ onAdd, action, ...list }: Props) {
   const { lesions, chosenId, onChoose } = list;
   const marked = useMemo(
     () => lesions.filter(({ id, archived }) => !archived || id === chosenId),
@@ -33,18 +35,22 @@ export function LesionBrowser({ onAdd, ...list }: Props) {
         ) : (
           <LesionList {...list} />
         )}
-        <Button
-          label="Add lesion"
-          look={empty ? "filled" : "outlined"}
-          icon={Plus}
-          onPress={onAdd}
-        />
+        <View style={styles.actions}>
+          <Button
+            label="Add lesion"
+            look={empty ? "filled" : "outlined"}
+            icon={Plus}
+            onPress={onAdd}
+            style={styles.fill}
+          />
+          {action}
+        </View>
       </View>
       <BodyMap
         lesions={marked}
         chosenId={chosenId}
         onChoose={onChoose}
-        style={styles.body}
+        style={styles.fill}
       />
     </View>
   );
@@ -59,5 +65,6 @@ const styles = StyleSheet.create({
     marginBottom: space.small,
   },
   pane: { flex: 1, minWidth: 250, gap: space.small },
-  body: { flex: 1 },
+  actions: { flexDirection: "row", gap: space.small },
+  fill: { flex: 1 },
 });

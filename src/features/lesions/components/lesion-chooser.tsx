@@ -57,6 +57,7 @@ export function LesionChooser({
             />
           ) : (
             <LesionList
+              columns={2}
               lesions={lesions}
               chosenId={chosenId}
               onChoose={choose}

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/button";
 import type { LesionSummary } from "../../../core/library/library-store";
 import { space } from "../../../theme/metrics";
@@ -17,6 +17,7 @@ export interface LesionListProps {
   readonly chosenId: string | null;
   readonly onChoose: (lesionId: string) => void;
   readonly onOpen?: (lesionId: string) => void;
+  readonly columns?: 1 | 2;
 }
 
 /** A patient's lesion cards, with the archived ones folded away under the others. */
@@ -25,6 +26,7 @@ export function LesionList({
   chosenId,
   onChoose,
   onOpen,
+  columns = 1,
 }: LesionListProps) {
   const list = useRef<FlashListRef<Row>>(null);
   const [height, setHeight] = useState(0);
@@ -61,34 +63,46 @@ export function LesionList({
   }, [chosenId, laidOut]);
 
   return (
-    <FlashList
-      ref={list}
-      data={rows}
-      keyExtractor={(row) => (row === FOLD ? FOLD : row.id)}
-      getItemType={(row) => (row === FOLD ? FOLD : "card")}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      renderItem={({ item }) =>
-        item === FOLD ? (
-          <Button
-            label={`Archived (${archived.length})`}
-            look="plain"
-            icon={unfolded ? ChevronUp : ChevronDown}
-            aria-expanded={unfolded}
-            onPress={() => setUnfolded(!unfolded)}
-            style={styles.fold}
-          />
-        ) : (
-          <LesionCard
-            lesion={item}
-            chosen={item.id === chosenId}
-            onChoose={onChoose}
-            onOpen={onOpen}
-          />
-        )
-      }
-    />
+    <View style={styles.list}>
+      <FlashList
+        ref={list}
+        // Rows are keyed by place, so that they are read out in the order shown.
+        data={rows}
+        numColumns={columns}
+        overrideItemLayout={(layout, row) => {
+          layout.span = row === FOLD ? columns : 1;
+        }}
+        getItemType={(row) => (row === FOLD ? FOLD : "card")}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        renderItem={({ item }) =>
+          item === FOLD ? (
+            <Button
+              label={`Archived (${archived.length})`}
+              look="plain"
+              icon={unfolded ? ChevronUp : ChevronDown}
+              aria-expanded={unfolded}
+              onPress={() => setUnfolded(!unfolded)}
+              style={styles.fold}
+            />
+          ) : (
+            <View style={styles.cell}>
+              <LesionCard
+                lesion={item}
+                chosen={item.id === chosenId}
+                onChoose={onChoose}
+                onOpen={onOpen}
+              />
+            </View>
+          )
+        }
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ fold: { marginBottom: space.small } });
+const styles = StyleSheet.create({
+  list: { flex: 1, marginHorizontal: -space.tight },
+  cell: { paddingHorizontal: space.tight },
+  fold: { marginBottom: space.small },
+});

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { Text } from "../../../components/text";
 import { Touchable } from "../../../components/touchable";
+import { useTextScale } from "../../../components/use-text-scale";
 import { opticsName } from "../../../core/library/image-kind";
 import type { Image } from "../../../core/library/records";
 import { dotted } from "../../../core/text/dotted";
@@ -14,6 +14,7 @@ import { LocatorThumbnail } from "./locator-thumbnail";
 
 function Tile({ image }: { readonly image: Image }) {
   const { navigate } = useNavigation();
+  const textScale = useTextScale();
   const caption = dotted(formatTime(image.capturedAt), opticsName(image));
   return (
     <Touchable
@@ -24,7 +25,7 @@ function Tile({ image }: { readonly image: Image }) {
       )}
       onPress={() => navigate("Viewer", { imageId: image.id })}
     >
-      <LocatorThumbnail image={image} height={90} />
+      <LocatorThumbnail image={image} height={90 * textScale} />
       <Text variant="caption" color="muted">
         {caption}
       </Text>
@@ -40,10 +41,11 @@ interface Props {
 export function LesionTimeline({ images, header }: Props) {
   const days = useMemo(() => groupByDay(images), [images]);
   return (
-    <FlashList
+    <FlatList
       data={days}
       keyExtractor={([day]) => day}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={3}
+      windowSize={5}
       ListHeaderComponent={header}
       renderItem={({ item: [day, ofDay] }) => (
         <View style={styles.day}>

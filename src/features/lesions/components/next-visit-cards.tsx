@@ -16,6 +16,8 @@ import { locatorOf } from "../domain/timeline";
 import { LocatorThumbnail } from "./locator-thumbnail";
 import { RecallDialog } from "./recall-dialog";
 
+const NO_BREAK = "\u00A0";
+
 /** What the clinician needs at the next visit: when, what to know, and which mole. */
 export function NextVisitCards({ lesion, images }: LesionFile) {
   const { navigate } = useNavigation();
@@ -23,7 +25,7 @@ export function NextVisitCards({ lesion, images }: LesionFile) {
   const [editing, setEditing] = useState(false);
   const locator = locatorOf(images);
   const nextCheck = lesion.nextCheckOn
-    ? `Next check ${formatDay(lesion.nextCheckOn)}`
+    ? `Next check ${formatDay(lesion.nextCheckOn).replaceAll(" ", NO_BREAK)}`
     : "No next check";
 
   return (

@@ -65,7 +65,8 @@ function LesionPage(file: LesionFile) {
           />
           <View style={styles.actions}>
             <Button
-              label="Edit lesion"
+              label="Edit"
+              aria-label="Edit lesion"
               icon={Pencil}
               onPress={() => navigate("LesionEdit", ids)}
               style={styles.fill}

@@ -45,9 +45,9 @@ export function PatientList({ filter, onPress, checkedIds, empty }: Props) {
         <View style={styles.list}>
           <FlashList
             ref={list}
+            // Rows are keyed by place, so that they are read out in the order shown.
             data={rows}
             numColumns={2}
-            keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={readMore}

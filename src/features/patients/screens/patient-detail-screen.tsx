@@ -13,10 +13,10 @@ import { useCompact } from "../../../components/use-compact";
 import { useLibraryQuery } from "../../../core/library/hooks/use-library-query";
 import type { LesionSummary } from "../../../core/library/library-store";
 import type { Patient } from "../../../core/library/records";
-import { dotted } from "../../../core/text/dotted";
-import { formatDay } from "../../../core/time/display";
 import { UnsavedBatchBanner } from "../../capture/components/unsaved-batch-banner";
 import { LesionBrowser } from "../../lesions/components/lesion-browser";
+import { NotesButton } from "../components/notes-button";
+import { PatientFacts } from "../components/patient-facts";
 
 interface Props {
   readonly patient: Patient;
@@ -26,13 +26,7 @@ interface Props {
 function PatientChart({ patient, lesions }: Props) {
   const { navigate } = useNavigation();
   const compact = useCompact();
-  const {
-    id: patientId,
-    name,
-    birthDate,
-    recordNumber,
-    lastLesionNumber,
-  } = patient;
+  const { id: patientId, name, notes, lastLesionNumber } = patient;
   const [choice, setChoice] = useState({ id: "", lastLesionNumber });
   // A lesion added since the last choice takes its place.
   const chosen = lesions.find(({ id, number }) =>
@@ -44,7 +38,7 @@ function PatientChart({ patient, lesions }: Props) {
   return (
     <Page
       title={patient.label}
-      subtitle={dotted(name, birthDate && formatDay(birthDate), recordNumber)}
+      subtitle={name ?? undefined}
       actions={
         <>
           <Button
@@ -76,12 +70,14 @@ function PatientChart({ patient, lesions }: Props) {
         </>
       }
     >
+      <PatientFacts patient={patient} />
       <UnsavedBatchBanner />
       <LesionBrowser
         lesions={lesions}
         chosenId={chosen?.id ?? null}
         onChoose={(id) => setChoice({ id, lastLesionNumber })}
         onOpen={(lesionId) => navigate("LesionDetail", { lesionId })}
+        action={notes ? <NotesButton notes={notes} /> : null}
         onAdd={() => navigate("LesionEdit", { patientId })}
       />
     </Page>

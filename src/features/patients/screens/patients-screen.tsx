@@ -90,9 +90,11 @@ export function PatientsScreen() {
           )
         }
       />
-      <View style={styles.footer}>
-        <UnexportedNote />
-      </View>
+      {search === "" && (
+        <View style={styles.footer}>
+          <UnexportedNote />
+        </View>
+      )}
     </Page>
   );
 }

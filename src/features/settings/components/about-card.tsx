@@ -38,7 +38,7 @@ export function AboutCard() {
           title={reading}
           layout="list"
           onDismiss={close}
-          actions={<Button label="Close" look="plain" onPress={close} />}
+          actions={<Button label="Close" onPress={close} />}
         >
           {reading === "Guide" ? <TopicList topics={GUIDE} /> : <LicenceList />}
         </Dialog>

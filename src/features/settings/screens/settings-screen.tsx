@@ -49,9 +49,7 @@ export function SettingsScreen() {
                 style={styles.tab}
               >
                 <Glyph icon={section.icon} color="action" />
-                <Text variant="strong" style={styles.fill}>
-                  {section.title}
-                </Text>
+                <Text variant="strong">{section.title}</Text>
               </RowCard>
             ))}
           </View>
@@ -75,7 +73,7 @@ export function SettingsScreen() {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row", gap: space.medium },
-  sections: { flexGrow: 0, width: "25%" },
+  sections: { flexGrow: 0, flexShrink: 0, minWidth: "25%" },
   column: { gap: space.small, paddingBottom: space.small },
   tab: { minHeight: size.field, gap: space.small },
   fill: { flex: 1 },

@@ -1,39 +1,11 @@
 import ShareIcon from "lucide-react-native/icons/share";
-import { StyleSheet, View } from "react-native";
 import { Banner } from "../../../components/banner";
 import { Button } from "../../../components/button";
-import { ProgressBar } from "../../../components/progress-bar";
-import { Text } from "../../../components/text";
-import { useAnnouncement } from "../../../components/use-announcement";
+import { ProgressRow } from "../../../components/progress-row";
 import { formatCount } from "../../../core/text/quantities";
-import { space } from "../../../theme/metrics";
 import type { SharePhase } from "../data/use-share";
 
-interface ProgressProps {
-  readonly words: string;
-  readonly fraction: number;
-  /** Absent once the system's sheet has the files. */
-  readonly onCancel?: () => void;
-}
-
-function Progress({ words, fraction, onCancel }: ProgressProps) {
-  useAnnouncement("Preparing files");
-  return (
-    <View style={styles.progress}>
-      <View style={styles.bar}>
-        <Text variant="caption" color="second" numberOfLines={1}>
-          {words}
-        </Text>
-        <ProgressBar label="Preparing files" fraction={fraction} />
-      </View>
-      <Button
-        label="Cancel"
-        disabled={!onCancel}
-        onPress={() => onCancel?.()}
-      />
-    </View>
-  );
-}
+const STEP = "Preparing files";
 
 interface Props {
   readonly phase: SharePhase;
@@ -54,12 +26,13 @@ export function ShareActions({
   onCancel,
 }: Props) {
   if (phase.status === "offering") {
-    return <Progress words="Ready to share" fraction={1} />;
+    return <ProgressRow label={STEP} words="Ready to share" fraction={1} />;
   }
   if (phase.status === "preparing") {
     const { imagesDone } = phase;
     return (
-      <Progress
+      <ProgressRow
+        label={STEP}
         words={
           asZip && imagesDone === imageCount
             ? "Packing the ZIP"
@@ -86,8 +59,3 @@ export function ShareActions({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { flexDirection: "row", alignItems: "center", gap: space.medium },
-  bar: { flex: 1, gap: space.tight },
-});
