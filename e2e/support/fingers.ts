@@ -45,3 +45,19 @@ export const drag = (page: Page, from: Point, by: Point) =>
 export async function doubleTap(page: Page, { x, y }: Point) {
   await Promise.all([page.touchscreen.tap(x, y), page.touchscreen.tap(x, y)]);
 }
+
+/** A tap that bears this time, whenever a busy machine gets to deliver it. */
+export async function tapAt(page: Page, point: Point, timeMs: number) {
+  const session = await page.context().newCDPSession(page);
+  const timestamp = timeMs / 1000;
+  for (const [type, touchPoints] of [
+    ["touchStart", [point]],
+    ["touchEnd", []],
+  ])
+    await session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints,
+      timestamp,
+    });
+  await session.detach();
+}

@@ -1,0 +1,30 @@
+import type { Page } from "@playwright/test";
+
+/**
+ * Starts noting every transform that a view takes. The function it gives says
+ * how many the most restless view has had: a jump takes one or two, a glide many.
+ */
+export async function watchMovement(page: Page) {
+  const watch = await page.evaluateHandle(() => {
+    const poses = new Map<Node, Set<string>>();
+    const observer = new MutationObserver((changes) => {
+      for (const { target } of changes) {
+        const { transform, left, top } = target.style;
+        poses.set(
+          target,
+          (poses.get(target) ?? new Set()).add(transform + left + top),
+        );
+      }
+    });
+    observer.observe(document.getElementById("app"), {
+      subtree: true,
+      attributeFilter: ["style"],
+    });
+    return { poses, observer };
+  });
+  return () =>
+    watch.evaluate(({ poses, observer }) => {
+      observer.disconnect();
+      return Math.max(0, ...poses.values().map(({ size }) => size));
+    });
+}
