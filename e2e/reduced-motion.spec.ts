@@ -1,6 +1,6 @@
 import { photos } from "./support/album";
 import { tray } from "./support/capture";
-import { watchMovement } from "./support/movement";
+import { watchMovement, withClockHeld } from "./support/movement";
 import { expect, test } from "./support/test";
 
 const FRAME_MS = 32;
@@ -16,18 +16,10 @@ for (const reducedMotion of ["reduce", "no-preference"]) {
       : "under reduce-motion nothing moves",
     async ({ app, page }) => {
       /** The test's clock deals out the frames, so a busy machine can't drop any. */
-      async function withClockHeld(steps) {
-        await page.clock.pauseAt(
-          (await page.evaluate(() => Date.now())) + 10_000,
-        );
-        await steps();
-        await page.clock.resume();
-      }
-
       const probe = (what, button, outcome) =>
         test.step(what, async () => {
           await expect(app.button(button)).toBeEnabled();
-          await withClockHeld(async () => {
+          await withClockHeld(page, async () => {
             const mostPoses = await watchMovement(page);
             await app.button(button).dispatchEvent("click");
             await expect(async () => {
@@ -64,7 +56,7 @@ for (const reducedMotion of ["reduce", "no-preference"]) {
         app.button("Zoom out").and(page.locator(":enabled")),
       );
       await test.step("blink", () =>
-        withClockHeld(async () => {
+        withClockHeld(page, async () => {
           const seen = new Set();
           for (let look = 0; look < 6; look++) {
             await page.clock.runFor(300);

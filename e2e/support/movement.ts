@@ -28,3 +28,10 @@ export async function watchMovement(page: Page) {
       return Math.max(0, ...poses.values().map(({ size }) => size));
     });
 }
+
+/** No timer or frame of the app's fires during the steps. The test must have installed its clock. */
+export async function withClockHeld(page: Page, steps: () => Promise<void>) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await steps();
+  await page.clock.resume();
+}

@@ -43,6 +43,7 @@ export const records: Leg = async (app, stop) => {
   await stop("Patients", app.button(/^P-01/));
   await app.press(/^P-01/, /^Forearm 1/);
   await stop("Patient Detail", app.button("Front view"));
+  await stopAtDialog(app, stop, "Notes");
   await app.press("Edit patient");
   await stop("Patient Edit", app.field("Label"));
   await stopAtDialog(app, stop, "Delete patient");

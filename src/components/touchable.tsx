@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { size } from "../theme/metrics";
+import { useCover } from "./cover";
 import { PressReport } from "./focus";
 import { useStrayTap } from "./use-stray-tap";
 
@@ -31,9 +32,11 @@ export function Touchable({
   const control = useRef<View>(null);
   const report = use(PressReport);
   const { noteTouch, wasStray } = useStrayTap(props["aria-label"]);
+  // On Android, keys reach a view that touches can't.
+  const covered = useCover() !== "none";
 
   function press() {
-    if (wasStray()) return;
+    if (wasStray() || covered) return;
     report(control);
     onPress();
   }
@@ -50,6 +53,7 @@ export function Touchable({
       ref={control}
       role={role}
       disabled={disabled}
+      focusable={!covered}
       onTouchStart={noteTouch}
       onPress={press}
       onKeyDown={pressOnSpace}

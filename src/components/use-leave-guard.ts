@@ -10,19 +10,26 @@ export const DISCARD_CHANGES: Question = {
   destructive: true,
 };
 
+interface Options {
+  /** Holds the screen, without asking, while a change is being written. */
+  readonly busy?: boolean;
+  readonly onLeave?: () => void;
+}
+
 /**
  * While there is a question, every way off the screen asks it first. Returns a
  * function to call just before leaving on purpose, as after a save.
  */
 export function useLeaveGuard(
   question: Question | null,
-  onLeave?: () => void,
+  { busy = false, onLeave }: Options = {},
 ): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const allowed = useRef(false);
 
-  usePreventRemove(question !== null, async ({ data }) => {
+  usePreventRemove(busy || question !== null, async ({ data }) => {
+    if (busy && !allowed.current) return;
     if (question && !allowed.current) {
       if (!(await confirm(question))) return;
       onLeave?.();

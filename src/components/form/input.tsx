@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { corner, size, space } from "../../theme/metrics";
 import { usePalette } from "../../theme/tone";
 import { MAX_TEXT_SCALE, typeStyles } from "../../theme/type";
+import { useCover } from "../cover";
 
 export interface InputProps extends TextInputProps {
   readonly label: string;
@@ -14,18 +15,21 @@ export interface InputProps extends TextInputProps {
 export function Input({
   label,
   invalid = false,
+  editable = true,
   style,
   onFocus,
   onBlur,
   ...props
 }: InputProps) {
   const palette = usePalette();
+  const covered = useCover() !== "none";
   const [focused, setFocused] = useState(false);
   const edge = palette[invalid ? "danger" : focused ? "action" : "fieldBorder"];
   return (
     <TextInput
       aria-label={label}
       aria-invalid={invalid}
+      editable={editable && !covered}
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}

@@ -1,4 +1,5 @@
 import { use, useId, useLayoutEffect, type ReactNode } from "react";
+import { Keyboard } from "react-native";
 import { ToneContext } from "../../theme/tone";
 import { useOverlays } from "./overlay-store";
 
@@ -14,5 +15,6 @@ export function Overlay({ children }: { readonly children: ReactNode }) {
     show(key, <ToneContext value={tone}>{children}</ToneContext>);
   }, [show, key, tone, children]);
   useLayoutEffect(() => () => hide(key), [hide, key]);
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return null;
 }

@@ -4,6 +4,7 @@ import { ToneContext } from "../../theme/tone";
 import { Button } from "../button";
 import { Text } from "../text";
 import { DialogCard } from "./dialog";
+import { OnceSeen } from "./once-seen";
 import { useOverlays } from "./overlay-store";
 
 export interface Question {
@@ -33,12 +34,13 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
           cancel !== null && (
             <Button key="no" label={cancel} onPress={answer(false)} />
           ),
-          <Button
-            key="yes"
-            label={action}
-            look={destructive ? "destructive" : "filled"}
-            onPress={answer(true)}
-          />,
+          <OnceSeen key="yes">
+            <Button
+              label={action}
+              look={destructive ? "destructive" : "filled"}
+              onPress={answer(true)}
+            />
+          </OnceSeen>,
         ];
         Keyboard.dismiss();
         show(

@@ -1,14 +1,13 @@
 import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Thumbnail } from "../../../components/photo";
+import { PhotoTick } from "../../../components/photo-tick";
 import { Text } from "../../../components/text";
 import { Touchable } from "../../../components/touchable";
 import type { FiledImage } from "../../../core/library/library-store";
 import { palettes, photoColors } from "../../../theme/colors";
 import { corner, space } from "../../../theme/metrics";
 import { imageName } from "../domain/image-wording";
-
-const TICK = 24;
 
 export interface CellActions {
   readonly onOpen: (image: FiledImage) => void;
@@ -74,9 +73,7 @@ export const ImageCell = memo(function ImageCell({
         onPress={toggle}
         style={styles.box}
       >
-        <View style={[styles.tick, selected && styles.ticked]}>
-          {selected && <View style={styles.check} />}
-        </View>
+        <PhotoTick on={selected} />
       </Touchable>
     </>
   );
@@ -101,27 +98,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.photo,
     borderWidth: 3,
     borderColor: palettes.light.mark,
-  },
-  tick: {
-    width: TICK,
-    height: TICK,
-    margin: space.tight + space.hair,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: corner.round,
-    borderWidth: 1.5,
-    borderColor: photoColors.onPhoto,
-    backgroundColor: photoColors.scrim,
-  },
-  ticked: { backgroundColor: palettes.light.action },
-  // Two borders, since Select all would mount an SVG icon in every cell.
-  check: {
-    width: 6,
-    height: 11,
-    marginBottom: space.hair,
-    borderRightWidth: 2,
-    borderBottomWidth: 2,
-    borderColor: photoColors.onPhoto,
-    transform: [{ rotate: "45deg" }],
   },
 });

@@ -1,7 +1,4 @@
-import {
-  useNavigation,
-  type StaticScreenProps,
-} from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
@@ -13,6 +10,7 @@ import { RecordPage } from "../../../components/record-page";
 import { Tag } from "../../../components/tag";
 import { Text } from "../../../components/text";
 import { useAnnouncement } from "../../../components/use-announcement";
+import { useCloseScreen } from "../../../components/use-close-screen";
 import { ZoomablePhoto } from "../../../components/zoomable-photo";
 import { useLibraryQuery } from "../../../core/library/hooks/use-library-query";
 import { opticsName } from "../../../core/library/image-kind";
@@ -51,7 +49,7 @@ interface Props extends Series {
 }
 
 function Viewer({ image, images, onShow }: Props) {
-  const { goBack } = useNavigation();
+  const close = useCloseScreen();
   const name = imageName(image);
   useAnnouncement(name);
 
@@ -94,7 +92,7 @@ function Viewer({ image, images, onShow }: Props) {
         <ViewerTools
           image={image}
           onErased={() =>
-            images.length > 1 ? stepBy(beside(1) ? 1 : -1) : goBack()
+            images.length > 1 ? stepBy(beside(1) ? 1 : -1) : close()
           }
         />
       </View>

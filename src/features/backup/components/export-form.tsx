@@ -12,6 +12,9 @@ import { PasswordField } from "./password-field";
 import { ScopeChoice } from "./scope-choice";
 import type { JobState } from "./use-job";
 
+/** An iPhone's usual keyboard curls quotes while a password is shown, but not while it is hidden. */
+const STRAIGHT_PUNCTUATION = "ascii-capable";
+
 interface Props {
   readonly totals: LibraryTotals;
   readonly job: JobState;
@@ -46,6 +49,7 @@ export function ExportForm({ totals, job, onCreate, onToFolder }: Props) {
             value={password}
             error={errors?.password}
             job={job}
+            keyboardType={STRAIGHT_PUNCTUATION}
             returnKeyType="next"
             submitBehavior="submit"
             shown={shown}
@@ -59,6 +63,7 @@ export function ExportForm({ totals, job, onCreate, onToFolder }: Props) {
             value={confirmation}
             error={errors?.confirmation}
             job={job}
+            keyboardType={STRAIGHT_PUNCTUATION}
             returnKeyType="done"
             shown={shown}
             onChangeText={setConfirmation}
@@ -88,15 +93,15 @@ export function ExportForm({ totals, job, onCreate, onToFolder }: Props) {
           job={job}
           actions={[
             {
+              label: "Export to folder",
+              disabled: nobodyChosen,
+              onPress: submitTo(onToFolder),
+            },
+            {
               label: "Create export",
               look: "filled",
               disabled: nobodyChosen,
               onPress: submitTo(onCreate),
-            },
-            {
-              label: "Export to folder",
-              disabled: nobodyChosen,
-              onPress: submitTo(onToFolder),
             },
           ]}
         />

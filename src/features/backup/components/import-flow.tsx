@@ -1,5 +1,4 @@
 import { useBackButton } from "../../../components/cover";
-import { useConfirm } from "../../../components/overlay/use-confirm";
 import { BackButton, Page } from "../../../components/page";
 import { Panes } from "../../../components/panes";
 import { CountTable } from "./count-table";
@@ -20,20 +19,13 @@ interface Props {
 
 /** It needs no navigator, so first launch and recovery can show it too. */
 export function ImportFlow({ checkOnly = false, onClose, onImported }: Props) {
-  const confirm = useConfirm();
   const { phase, job, choose, open, start } = useImport(checkOnly, onImported);
 
   // The screen outlasts its work, so no import lands after the user has left.
-  async function goBack() {
-    if (!job.progress) return onClose();
-    if (["saving", "stopping"].includes(job.progress.step)) return;
-    const stop = await confirm({
-      title: checkOnly ? "Stop checking?" : "Stop the import?",
-      message: "The library stays as it was.",
-      action: "Stop",
-      cancel: "Keep going",
-    });
-    if (stop) job.cancel();
+  // Back stops it without asking, as a Replace could finish behind the question.
+  function goBack() {
+    if (!job.progress) onClose();
+    else if (job.progress.step !== "saving") job.cancel();
   }
   useBackButton(goBack);
 

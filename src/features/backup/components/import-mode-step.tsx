@@ -61,13 +61,13 @@ export function ImportModeStep({
         <JobFooter
           job={job}
           actions={[
-            { label: "Merge", look: "filled", onPress: () => onStart("merge") },
             {
               label: "Replace",
               look: libraryIsEmpty ? "outlined" : "danger",
               disabled: partial,
               onPress: () => onStart("replace"),
             },
+            { label: "Merge", look: "filled", onPress: () => onStart("merge") },
           ]}
         />
       }

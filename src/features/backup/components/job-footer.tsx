@@ -1,9 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { Banner } from "../../../components/banner";
 import { Button } from "../../../components/button";
-import { ProgressBar } from "../../../components/progress-bar";
+import { ProgressRow } from "../../../components/progress-row";
 import { Text } from "../../../components/text";
-import { useAnnouncement } from "../../../components/use-announcement";
 import { reasonFor } from "../../../core/errors";
 import { formatBytes, formatCount } from "../../../core/text/quantities";
 import { space } from "../../../theme/metrics";
@@ -32,21 +31,16 @@ interface ProgressProps {
 function JobProgress({ progress, onCancel }: ProgressProps) {
   const { step, done, total } = progress;
   const [name, amount] = STEPS[step];
-  useAnnouncement(name);
+  const stoppable = step !== "saving" && step !== "stopping";
   return (
-    <View style={styles.progress}>
-      <View style={styles.bar}>
-        <Text variant="caption" color="second">
-          {amount ? `${name}: ${amount(done)} of ${amount(total)}` : `${name}…`}
-        </Text>
-        <ProgressBar label={name} fraction={fractionOf(progress)} />
-      </View>
-      <Button
-        label="Cancel"
-        disabled={step === "saving" || step === "stopping"}
-        onPress={onCancel}
-      />
-    </View>
+    <ProgressRow
+      label={name}
+      words={
+        amount ? `${name}: ${amount(done)} of ${amount(total)}` : `${name}…`
+      }
+      fraction={fractionOf(progress)}
+      onCancel={stoppable ? onCancel : undefined}
+    />
   );
 }
 
@@ -83,8 +77,6 @@ export function JobFooter({
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: "row", alignItems: "center", gap: space.medium },
-  bar: { flex: 1, gap: space.tight },
   failure: { gap: space.tight },
   advice: { paddingHorizontal: space.medium },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: space.small },

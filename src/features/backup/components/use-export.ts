@@ -32,7 +32,8 @@ export type ExportResult = Whereabouts & { readonly file: FinishedExport };
 
 const STOP: Question = {
   title: "Stop the export?",
-  message: "The unfinished file will be removed.",
+  message:
+    "It carries on until you answer. The file will be removed, unless by then it is complete in a folder that you chose.",
   action: "Stop",
   cancel: "Keep going",
 };

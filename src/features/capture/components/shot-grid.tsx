@@ -2,13 +2,14 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useState, type ReactElement, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { Panel } from "../../../components/card";
+import { useTextScale } from "../../../components/use-text-scale";
 import { Waiting } from "../../../components/waiting";
 import type { Lesion } from "../../../core/library/records";
 import { space } from "../../../theme/metrics";
 import type { Batch, Press, Shot } from "../domain/batch";
 import { ShotCard } from "./shot-card";
 
-const NARROWEST_CELL = 180;
+const NARROWEST_CELL = { words: 90, rest: 90 };
 
 export type ShotGridRef = FlashListRef<Shot | Press>;
 
@@ -23,10 +24,11 @@ interface Props {
 
 export function ShotGrid({ ref, batch, lesions, header, ...actions }: Props) {
   const [columns, setColumns] = useState(0);
+  const narrowest = NARROWEST_CELL.rest + NARROWEST_CELL.words * useTextScale();
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) =>
-        setColumns(Math.max(1, Math.floor(layout.width / NARROWEST_CELL)))
+        setColumns(Math.max(1, Math.floor(layout.width / narrowest)))
       }
       style={styles.grid}
     >

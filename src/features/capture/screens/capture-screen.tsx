@@ -47,7 +47,9 @@ function PatientCapture({ patientId, lesionId, followUp }: Params) {
   const query = usePatientFile(patientId);
   const kind = useSetting("captureKind");
   const batch = useBatch();
-  useLeaveGuard(batch && discardQuestion(batch), useBatchStore().discard);
+  useLeaveGuard(batch && discardQuestion(batch), {
+    onLeave: useBatchStore().discard,
+  });
   return (
     <RecordPage title="Capture" tone="dark" query={query}>
       {(file) =>

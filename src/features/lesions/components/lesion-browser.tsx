@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
     marginTop: space.tight,
     marginBottom: space.small,
   },
-  pane: { flex: 1, minWidth: 250, gap: space.small },
+  // With `flex`, a phone would add its share of the room on top of the minimum.
+  pane: { width: "49%", minWidth: 250, gap: space.small },
   actions: { flexDirection: "row", gap: space.small },
   fill: { flex: 1 },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import FolderInput from "lucide-react-native/icons/folder-input";
@@ -10,6 +9,7 @@ import {
   type Question,
 } from "../../../components/overlay/use-confirm";
 import { useAction } from "../../../components/use-action";
+import { useCloseScreen } from "../../../components/use-close-screen";
 import {
   editLesion,
   eraseLesion,
@@ -47,7 +47,7 @@ function deletionQuestions({ lesion, images }: LesionFile): Question[] {
 export function LesionMenu(file: LesionFile) {
   const { id, label, archived } = file.lesion;
   const library = useLibrary();
-  const { goBack } = useNavigation();
+  const close = useCloseScreen();
   const confirm = useConfirm();
   const { run } = useAction();
   const [moving, setMoving] = useState(false);
@@ -57,7 +57,7 @@ export function LesionMenu(file: LesionFile) {
       if (!(await confirm(question))) return;
     }
     if (await run("Couldn't delete the lesion", () => eraseLesion(library, id)))
-      goBack();
+      close();
   }
 
   return (
@@ -85,7 +85,7 @@ export function LesionMenu(file: LesionFile) {
       {moving && (
         <MoveLesionDialog
           {...file}
-          onMoved={goBack}
+          onMoved={close}
           onClose={() => setMoving(false)}
         />
       )}

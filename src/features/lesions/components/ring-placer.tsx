@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { FullPhoto } from "../../../components/photo";
 import type { Image } from "../../../core/library/records";
@@ -25,11 +25,20 @@ export function RingPlacer({ image, ring, onChange }: Props) {
   const [box, setBox] = useState({ width: 0, height: 0 });
   const scale = Math.min(box.width / image.width, box.height / image.height);
   const shown = { width: image.width * scale, height: image.height * scale };
+  const origin = useRef({ x: 0, y: 0 });
+
+  // On Android a move's own location is within whatever view the finger is over.
   const place = ({ nativeEvent }: GestureResponderEvent) =>
     onChange({
-      x: fraction(nativeEvent.locationX, shown.width),
-      y: fraction(nativeEvent.locationY, shown.height),
+      x: fraction(nativeEvent.pageX - origin.current.x, shown.width),
+      y: fraction(nativeEvent.pageY - origin.current.y, shown.height),
     });
+
+  function grab(event: GestureResponderEvent) {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    origin.current = { x: pageX - locationX, y: pageY - locationY };
+    place(event);
+  }
 
   return (
     <View
@@ -38,7 +47,7 @@ export function RingPlacer({ image, ring, onChange }: Props) {
     >
       <View
         onStartShouldSetResponder={() => true}
-        onResponderGrant={place}
+        onResponderGrant={grab}
         onResponderMove={place}
         style={[styles.photo, shown]}
       >

@@ -32,11 +32,11 @@ const AXES = [
 function LocatorEditor({ image }: { readonly image: FiledImage }) {
   const library = useLibrary();
   const { goBack } = useNavigation();
-  const { run } = useAction();
+  const { run, busy } = useAction();
   const { ringX: x, ringY: y } = image;
   const saved = x === null || y === null ? null : { x, y };
   const [moved, setMoved] = useState<RingPosition | null>(null);
-  const allowLeaving = useLeaveGuard(moved && DISCARD_CHANGES);
+  const allowLeaving = useLeaveGuard(moved && DISCARD_CHANGES, { busy });
   const ring = moved ?? saved;
   const position = ring ?? CENTRE;
 

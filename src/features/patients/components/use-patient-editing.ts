@@ -28,12 +28,14 @@ export function usePatientEditing(saved: PatientSummary | null) {
   const library = useLibrary();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { run } = useAction();
+  const { run, busy } = useAction();
   const [form, setForm] = useState(() => toPatientForm(saved));
   const [submitted, setSubmitted] = useState(false);
   const { details, problems } = readPatientForm(form, useToday());
   const changed = JSON.stringify(form) !== JSON.stringify(toPatientForm(saved));
-  const allowLeaving = useLeaveGuard(changed ? DISCARD_CHANGES : null);
+  const allowLeaving = useLeaveGuard(changed ? DISCARD_CHANGES : null, {
+    busy,
+  });
 
   async function store(valid: PatientDetails) {
     const namesakes = await library.records.findNamesakes(

@@ -5,7 +5,9 @@ import { Button } from "../../../components/button";
 import { Panel } from "../../../components/card";
 import { useConfirm } from "../../../components/overlay/use-confirm";
 import { Thumbnail } from "../../../components/photo";
+import { PhotoTick } from "../../../components/photo-tick";
 import { Text } from "../../../components/text";
+import { Touchable } from "../../../components/touchable";
 import { useAction } from "../../../components/use-action";
 import { existing } from "../../../core/library/edit";
 import { fileFoundPhotos } from "../../../core/library/edits/image-edits";
@@ -31,7 +33,9 @@ export function FoundGroupCard({ photos, onErased }: Props) {
   const { run } = useAction();
   const [choosing, setChoosing] = useState(false);
   const { patientId, patientLabel, lesionId, details } = photos[0].origin;
-  const count = countOf(photos.length, "photo");
+  const [unticked, setUnticked] = useState<readonly string[]>([]);
+  const ticked = photos.filter(({ id }) => !unticked.includes(id));
+  const count = countOf(ticked.length, "photo");
   const known = useLibraryQuery(
     async (records) => {
       const lesion =
@@ -44,6 +48,11 @@ export function FoundGroupCard({ photos, onErased }: Props) {
     [patientId, lesionId],
   ).value;
 
+  const toggle = (id: string) =>
+    setUnticked((ids) =>
+      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
+    );
+
   async function fileUnder(lesion: Lesion) {
     const owner = existing(
       await library.records.getPatient(lesion.patientId),
@@ -52,7 +61,7 @@ export function FoundGroupCard({ photos, onErased }: Props) {
     const message = `Taken for: ${patientLabel}\n${destinationOf(lesion, owner)}`;
     if (!(await confirm({ title: `File ${count}?`, message, action: "File" })))
       return;
-    await fileFoundPhotos(library, photos, lesion.id);
+    await fileFoundPhotos(library, ticked, lesion.id);
     setChoosing(false);
   }
 
@@ -65,7 +74,7 @@ export function FoundGroupCard({ photos, onErased }: Props) {
     };
     if (
       (await confirm(question)) &&
-      (await run("Couldn't delete", () => library.found.erase(photos)))
+      (await run("Couldn't delete", () => library.found.erase(ticked)))
     )
       onErased();
   }
@@ -79,8 +88,9 @@ export function FoundGroupCard({ photos, onErased }: Props) {
           </Text>
           <Text variant="caption" color="muted">
             {dotted(
-              count,
-              `${formatDay(details.capturedAt)}, ${formatTime(details.capturedAt)}`,
+              `${count} selected`,
+              formatDay(details.capturedAt),
+              formatTime(details.capturedAt),
               known?.patient === null && "Add this patient again first",
             )}
           </Text>
@@ -90,23 +100,34 @@ export function FoundGroupCard({ photos, onErased }: Props) {
           look="danger"
           icon={Trash}
           iconOnly
+          disabled={ticked.length === 0}
           onPress={erase}
         />
         <Button
           label="Choose lesion"
           look="filled"
-          disabled={!known}
+          disabled={!known || ticked.length === 0}
           onPress={() => setChoosing(true)}
         />
       </View>
       <View style={[styles.row, styles.photos]}>
-        {photos.map((photo) => (
-          <Thumbnail
+        {photos.map((photo, index) => (
+          <Touchable
             key={photo.id}
-            photo={photo}
-            isUV={photo.origin.details.isUV}
-            style={styles.photo}
-          />
+            role="checkbox"
+            aria-label={`Photo ${index + 1}`}
+            aria-checked={ticked.includes(photo)}
+            onPress={() => toggle(photo.id)}
+          >
+            <Thumbnail
+              photo={photo}
+              isUV={photo.origin.details.isUV}
+              style={styles.photo}
+            />
+            <View style={styles.tick}>
+              <PhotoTick on={ticked.includes(photo)} />
+            </View>
+          </Touchable>
         ))}
       </View>
       {choosing && known && (
@@ -130,4 +151,5 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   photos: { flexWrap: "wrap" },
   photo: { width: 120, height: 90 },
+  tick: { position: "absolute", top: 0, right: 0 },
 });

@@ -42,7 +42,8 @@ function FoundList({ onErased }: { readonly onErased: () => void }) {
           keyExtractor={([first]) => first.id}
           renderItem={({ item }) => (
             <FoundGroupCard
-              key={item[0].id}
+              // What is left of a group starts again with every photo ticked.
+              key={`${item[0].id} ${item.length}`}
               photos={item}
               onErased={onErased}
             />
@@ -57,7 +58,10 @@ export function FoundPhotosScreen() {
   // Deleting a found photo changes no record, so the list is read afresh.
   const [erasures, setErasures] = useState(0);
   return (
-    <Page title="Photos to file again">
+    <Page
+      title="Photos to file again"
+      subtitle="Grouped as they were taken, without later corrections. Deselect any that belong elsewhere."
+    >
       <FoundList key={erasures} onErased={() => setErasures(erasures + 1)} />
     </Page>
   );

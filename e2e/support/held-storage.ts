@@ -1,0 +1,18 @@
+import type { Page } from "@playwright/test";
+
+/** Keeps the database and files from answering until the steps are done. */
+export async function withStorageHeld(page: Page, steps: () => Promise<void>) {
+  const release = await page.evaluateHandle(() => {
+    const held = [];
+    const restorers = [Worker, MessagePort].map(({ prototype }) => {
+      const { postMessage } = prototype;
+      prototype.postMessage = function (...message) {
+        held.push(() => postMessage.apply(this, message));
+      };
+      return () => (prototype.postMessage = postMessage);
+    });
+    return () => [...restorers, ...held].forEach((step) => step());
+  });
+  await steps();
+  await release.evaluate((run) => run());
+}
