@@ -11,7 +11,6 @@ test("the second half of a double tap reaches neither a new screen nor a confirm
 }) => {
   const card = app.button(/^Forearm 1, lesion/);
   const overRowAndCard = { x: 200, y: 110 };
-  await page.clock.install();
   await app.open("demo");
   await app.button(/^P-01/).click({ trial: true });
   const start = Date.now();
@@ -25,6 +24,7 @@ test("the second half of a double tap reaches neither a new screen nor a confirm
 
   await app.press("Open Forearm 1", "More", "Move to another patient");
   await expect(app.button(/^P-06/)).toBeVisible();
+  await page.clock.install();
   await withClockHeld(page, async () => {
     await app.press(/^P-06/);
     await app.button("Move").click({ force: true });

@@ -7,7 +7,10 @@ export async function withStorageHeld(page: Page, steps: () => Promise<void>) {
     const restorers = [Worker, MessagePort].map(({ prototype }) => {
       const { postMessage } = prototype;
       prototype.postMessage = function (...message) {
-        held.push(() => postMessage.apply(this, message));
+        const send = () => postMessage.apply(this, message);
+        // React schedules its work with empty messages.
+        if (message[0] === null) send();
+        else held.push(send);
       };
       return () => (prototype.postMessage = postMessage);
     });

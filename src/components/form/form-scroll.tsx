@@ -67,6 +67,8 @@ export function FormScroll({ style, contentStyle, children }: Props) {
       style={style}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      persistentScrollbar
+      onContentSizeChange={() => scroller.current?.flashScrollIndicators()}
       scrollEventThrottle={50}
       onScroll={({ nativeEvent }) => {
         window.current.top = nativeEvent.contentOffset.y;

@@ -65,6 +65,7 @@ export function RoundSummary({ patient, news, pairs, left }: SavedRound) {
       leading={null}
       actions={
         <>
+          <Button label="Done" onPress={navigation.goBack} />
           {pairs.length > 0 && (
             <Button
               label="Compare"
@@ -73,7 +74,6 @@ export function RoundSummary({ patient, news, pairs, left }: SavedRound) {
               onPress={() => compare(pairs)}
             />
           )}
-          <Button label="Done" onPress={navigation.goBack} />
         </>
       }
     >

@@ -40,7 +40,7 @@ export function SubjectCaption({ patient, lesion, round }: Props) {
         <Text
           variant="strong"
           color={lesion ? "main" : "warning"}
-          numberOfLines={2}
+          numberOfLines={1}
           style={styles.label}
         >
           {lesion?.label ?? "No lesion chosen"}

@@ -65,9 +65,13 @@ export function usePatientEditing(saved: PatientSummary | null) {
   }
 
   async function erase({ id, label, lesionCount, imageCount }: PatientSummary) {
+    const loss =
+      lesionCount === 0
+        ? "This patient has no lesions or images."
+        : `${countOf(lesionCount, "lesion")} and ${countOf(imageCount, "image")} will be deleted with this patient.`;
     const confirmed = await confirm({
       title: `Delete ${label}?`,
-      message: `${countOf(lesionCount, "lesion")} and ${countOf(imageCount, "image")} will be deleted with this patient. This can't be undone.`,
+      message: `${loss} This can't be undone.`,
       action: "Delete",
       destructive: true,
     });

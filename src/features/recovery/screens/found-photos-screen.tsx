@@ -60,7 +60,7 @@ export function FoundPhotosScreen() {
   return (
     <Page
       title="Photos to file again"
-      subtitle="Grouped as they were taken, without later corrections. Deselect any that belong elsewhere."
+      subtitle="Later corrections aren't shown. Deselect any that belong elsewhere."
     >
       <FoundList key={erasures} onErased={() => setErasures(erasures + 1)} />
     </Page>
