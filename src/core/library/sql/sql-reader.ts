@@ -164,19 +164,19 @@ export function createSqlReader(connection: SqlConnection): LibraryReader {
     },
 
     async readRecords(patientIds) {
-      const ownedBy = (column: string, sql: string) =>
+      const chosen = "(SELECT value FROM json_each(?))";
+      const read = (sql: string, isChosen: string) =>
         patientIds
-          ? connection.query(
-              `${sql} WHERE ${column} IN (SELECT value FROM json_each(?)) ORDER BY 1`,
-              [JSON.stringify(patientIds)],
-            )
+          ? connection.query(`${sql} WHERE ${isChosen} ORDER BY 1`, [
+              JSON.stringify(patientIds),
+            ])
           : connection.query(`${sql} ORDER BY 1`);
       const [patientRows, lesionRows, imageRows] = await Promise.all([
-        ownedBy("id", `SELECT ${patients.fields} FROM patients`),
-        ownedBy("patientId", `SELECT ${lesions.fields} FROM lesions`),
-        ownedBy(
-          "(SELECT patientId FROM lesions WHERE id = lesionId)",
+        read(`SELECT ${patients.fields} FROM patients`, `id IN ${chosen}`),
+        read(`SELECT ${lesions.fields} FROM lesions`, `patientId IN ${chosen}`),
+        read(
           `SELECT ${images.fields} FROM images`,
+          `lesionId IN (SELECT id FROM lesions WHERE patientId IN ${chosen})`,
         ),
       ]);
       return {
