@@ -6,6 +6,7 @@ import { useMotion } from "../theme/motion";
 import type { Routes } from "./routes";
 import { ScreenGuard } from "./screen-guard";
 import { screens } from "./screens";
+import { usePreloading } from "./use-preloading";
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -17,6 +18,7 @@ const THEME = {
 /** It takes no links: the only way to a screen is through the app. */
 export function Navigator() {
   const { moves } = useMotion();
+  usePreloading();
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator
