@@ -2,6 +2,7 @@ import { createFflateZip } from "../dev/device/fflate-zip";
 import { webCrypto } from "../dev/device/web-crypto";
 import { createWasmSql } from "../dev/storage/wasm-sql";
 import type { Device } from "../src/core/device/device";
+import { dataUriSource } from "../src/core/library/files/picture";
 import { createMemoryDisk, type MemoryDisk } from "./memory-disk";
 import { nodeEncoding } from "./node-encoding";
 
@@ -55,6 +56,7 @@ export function createNodeDevice({
     shareSheet: {
       offer: async () => ({ dismissed: true, stillReading: false }),
     },
+    photoSource: dataUriSource(nodeEncoding),
     loadSceneHost: async () => () => null,
     ...ports,
   };

@@ -2,7 +2,9 @@ import type { Files, Path } from "../../src/core/device/files";
 import type { Zip, ZipEntry } from "../../src/core/device/zip";
 import { unzipSync, zipSync } from "fflate";
 
-export function createFflateZip(files: Files): Zip {
+export function createFflateZip(
+  files: Pick<Files, "list" | "read" | "write">,
+): Zip {
   async function readAll(
     folder: Path,
     prefix = "",

@@ -3,13 +3,13 @@ import { previewCamera } from "../camera/preview-camera";
 import { canvasRenderer } from "../imaging/imaging-client";
 import { withGeneratedFiles } from "../libraries/generated-files";
 import { useSession, useWorld } from "../world/world";
+import { blobSource } from "./blob-source";
 import { browserKeyStore } from "./browser-key-store";
 import { browserPicker } from "./browser-picker";
 import { dialogAuthenticator } from "./dialog-authenticator";
 import { downloadShareSheet } from "./download-share-sheet";
-import { createFflateZip } from "./fflate-zip";
 import { keyboardButtons } from "./keyboard-buttons";
-import { previewFiles, previewSql } from "./preview-storage";
+import { previewFiles, previewSql, previewZip } from "./preview-storage";
 import { webCrypto } from "./web-crypto";
 import { webEncoding } from "./web-encoding";
 
@@ -41,7 +41,8 @@ export const previewDevice: Device = withGeneratedFiles({
   },
   shareSheet: downloadShareSheet,
   sql: previewSql,
-  zip: createFflateZip(previewFiles),
+  zip: previewZip,
+  photoSource: blobSource,
   loadSceneHost: async () =>
     (await import("./webgl-scene-host")).WebGlSceneHost,
 });

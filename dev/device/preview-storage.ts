@@ -1,6 +1,8 @@
 import type { Files } from "../../src/core/device/files";
 import type { Sql } from "../../src/core/device/sql";
-import { storage } from "../storage/storage-client";
+import type { Zip } from "../../src/core/device/zip";
+import { draftStorage, storage } from "../storage/storage-client";
+import { inZipWorker } from "../storage/zip-client";
 import { useWorld } from "../world/world";
 import { blobReader } from "./blob-reader";
 
@@ -38,7 +40,8 @@ export const previewFiles: Files = {
 
 export const previewSql: Sql = {
   async open(options) {
-    const connection = await storage.openDatabase(options);
+    const worker = options.path.endsWith("draft.db") ? draftStorage() : storage;
+    const connection = await worker.openDatabase(options);
     return {
       query: (sql, params) => connection.query(sql, params),
       transaction: (statements) =>
@@ -46,4 +49,11 @@ export const previewSql: Sql = {
       close: () => connection.close(),
     };
   },
+};
+
+export const previewZip: Zip = {
+  pack: (...args) => unlessFull(() => inZipWorker((zip) => zip.pack(...args))),
+  list: (path) => inZipWorker((zip) => zip.list(path)),
+  unpack: (...args) =>
+    unlessFull(() => inZipWorker((zip) => zip.unpack(...args))),
 };

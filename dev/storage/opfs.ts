@@ -52,6 +52,26 @@ export function blobAt(path: string): Promise<File | null> {
   return orNull(fileAt(path).then((file) => file.getFile()));
 }
 
+export async function openEmptied(path: string) {
+  const file = await openForWriting(path);
+  if (file.getSize() > 0) file.truncate(0);
+  return file;
+}
+
+export async function read(path: string): Promise<Uint8Array | null> {
+  const buffer = await (await blobAt(path))?.arrayBuffer();
+  return buffer ? new Uint8Array(buffer) : null;
+}
+
+export async function write(path: string, parts: readonly Uint8Array[]) {
+  const file = await openEmptied(path);
+  try {
+    for (const part of parts) file.write(part);
+  } finally {
+    file.close();
+  }
+}
+
 export async function list(path: string): Promise<string[]> {
   const folder = await orNull(folderAt(path));
   return folder ? Array.fromAsync(folder.keys()) : [];

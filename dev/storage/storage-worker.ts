@@ -2,7 +2,16 @@ import loadSqlite from "@evolu/sqlite-wasm";
 import { expose, proxy, transfer } from "comlink";
 import type { Path } from "../../src/core/device/files";
 import type { SqlOpenOptions } from "../../src/core/device/sql";
-import { blobAt, list, move, openForWriting, remove } from "./opfs";
+import {
+  blobAt,
+  list,
+  move,
+  openEmptied,
+  openForWriting,
+  read,
+  remove,
+  write,
+} from "./opfs";
 import { createWasmSql } from "./wasm-sql";
 
 // A phone runs one copy of the app. A second tab waits here for the first to close.
@@ -20,31 +29,17 @@ const sql = loadSqlite().then((sqlite3) =>
   }),
 );
 
-async function openEmptied(path: Path) {
-  const file = await openForWriting(path);
-  if (file.getSize() > 0) file.truncate(0);
-  return file;
-}
-
 const storage = {
   ready: () => soleCopy,
   blobAt,
   list,
   move,
   remove,
+  write,
 
   async read(path: Path) {
-    const buffer = await (await blobAt(path))?.arrayBuffer();
-    return buffer ? transfer(new Uint8Array(buffer), [buffer]) : null;
-  },
-
-  async write(path: Path, parts: readonly Uint8Array[]) {
-    const file = await openEmptied(path);
-    try {
-      for (const part of parts) file.write(part);
-    } finally {
-      file.close();
-    }
+    const bytes = await read(path);
+    return bytes && transfer(bytes, [bytes.buffer]);
   },
 
   async openWriter(path: Path) {
@@ -65,9 +60,8 @@ const storage = {
     file?.write(new Uint8Array(64), { at: 100 });
   },
 
-  async wipe() {
+  closeDatabases() {
     for (const file of databaseFiles.values()) file.close();
-    await Promise.all((await list("")).map(remove));
   },
 };
 

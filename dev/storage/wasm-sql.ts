@@ -1,6 +1,11 @@
 import type { Database, Sqlite3Static } from "@evolu/sqlite-wasm";
 import type { Path } from "../../src/core/device/files";
-import type { Sql, SqlRow, SqlStatement } from "../../src/core/device/sql";
+import type {
+  Sql,
+  SqlRow,
+  SqlStatement,
+  SqlValue,
+} from "../../src/core/device/sql";
 import { journalOf } from "../../src/core/library/library-paths";
 import { installFileVfs, type OpenFile } from "./file-vfs";
 
@@ -14,6 +19,29 @@ function run(database: Database, { sql, runs }: SqlStatement) {
   const statement = database.prepare(sql);
   try {
     for (const params of runs) statement.bind(params).stepReset();
+  } finally {
+    statement.finalize();
+  }
+}
+
+/** `selectObjects` would decode each column's name again for every row. */
+function select(
+  database: Database,
+  sql: string,
+  params: readonly SqlValue[] = [],
+) {
+  const statement = database.prepare(sql);
+  try {
+    if (params.length > 0) statement.bind(params);
+    const rows: SqlRow[] = [];
+    let names: string[] | undefined;
+    while (statement.step()) {
+      const row: Record<string, unknown> = {};
+      names ??= statement.getColumnNames();
+      names.forEach((name, column) => (row[name] = statement.get(column)));
+      rows.push(row as SqlRow);
+    }
+    return rows;
   } finally {
     statement.finalize();
   }
@@ -56,11 +84,7 @@ export function createWasmSql(
 
       return {
         close,
-        query: async (sql, params) =>
-          database.selectObjects(
-            sql,
-            params?.length ? params : undefined,
-          ) as SqlRow[],
+        query: async (sql, params) => select(database, sql, params),
         async transaction(statements) {
           database.exec("BEGIN IMMEDIATE");
           try {

@@ -1,5 +1,5 @@
 import { forgetKeys } from "../device/browser-key-store";
-import { storage } from "../storage/storage-client";
+import { storage, wipeStorage } from "../storage/storage-client";
 import { useSession, useWorld, type World } from "./world";
 
 const MINUTE_MS = 60_000;
@@ -47,7 +47,7 @@ export const phone = {
 
   /** Uninstalls, keys included, and starts again empty or with a made-up library. */
   async wipe(library?: string) {
-    await storage.wipe();
+    await wipeStorage();
     forgetKeys();
     location.replace(
       location.pathname + (library ? `?library=${library}` : ""),

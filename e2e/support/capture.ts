@@ -37,6 +37,8 @@ export function feedCamera(app: App, paths: string[]) {
 
 /** The JPEG behind a photo on screen. */
 export async function shownBytes(photo: Locator) {
-  const uri = await photo.getAttribute("src");
-  return Buffer.from(uri!.split(",")[1], "base64");
+  const base64 = await photo.evaluate(async ({ src }: HTMLImageElement) =>
+    (await (await fetch(src)).bytes()).toBase64(),
+  );
+  return Buffer.from(base64, "base64");
 }

@@ -17,6 +17,7 @@ import Share from "react-native-share";
 import { NativePreviewView, VisionCamera } from "react-native-vision-camera";
 import * as ZipArchive from "react-native-zip-archive";
 import type { Device } from "../core/device/device";
+import { dataUriSource } from "../core/library/files/picture";
 import { androidLens } from "./camera/android-lens";
 import { iosLens } from "./camera/ios-lens";
 import { createPhoneCamera, type CameraLibrary } from "./camera/phone-camera";
@@ -55,6 +56,7 @@ export function createPhoneDevice(): Device {
   const gate =
     platform === "ios" ? createProtectedGate(presence, system) : OPEN_GATE;
   const storage = createAppStorage(nativeFiles(), gate);
+  const encoding = createPhoneEncoding(QuickCrypto);
 
   return {
     authenticator: createPhoneAuthenticator(Keychain, presence),
@@ -68,7 +70,7 @@ export function createPhoneDevice(): Device {
       enablePrivacyCover: () => system.enablePrivacyCover(),
       setKeepAwake: (awake) => system.setKeepAwake(awake),
     },
-    encoding: createPhoneEncoding(QuickCrypto),
+    encoding,
     files: createPhoneFiles(storage),
     imageRenderer: createPhoneImageRenderer(nativePictures()),
     keyStore: createPhoneKeyStore(Keychain),
@@ -77,6 +79,7 @@ export function createPhoneDevice(): Device {
     shareSheet: createPhoneShareSheet(Share, storage, platform),
     sql: createPhoneSql({ isSQLCipher, open }, storage),
     zip: createPhoneZip(ZipArchive, storage),
+    photoSource: dataUriSource(encoding),
     loadSceneHost: async () =>
       (await import("./scene/webgpu-scene-host")).WebGpuSceneHost,
   };

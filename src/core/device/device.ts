@@ -9,6 +9,7 @@ import type { Encoding } from "./encoding";
 import type { Files } from "./files";
 import type { ImageRenderer } from "./image-renderer";
 import type { KeyStore } from "./key-store";
+import type { PhotoSource } from "./photo-source";
 import type { Picker } from "./picker";
 import type { Presence } from "./presence";
 import type { SceneHost } from "./scene-host";
@@ -34,6 +35,8 @@ export interface Device {
   readonly shareSheet: ShareSheet;
   readonly sql: Sql;
   readonly zip: Zip;
+  /** For a photo at full size. */
+  readonly photoSource: (jpeg: Uint8Array) => PhotoSource;
   /** The 3D code is large, so it loads on first use. */
   readonly loadSceneHost: () => Promise<SceneHost>;
 }

@@ -6,7 +6,7 @@ import { createFoundPhotos, type FoundPhotos } from "./files/found-photos";
 import { beginIntake, type Intake } from "./files/intake";
 import { createLooseFiles } from "./files/loose-files";
 import { readOriginal } from "./files/originals";
-import { toPicture } from "./files/picture";
+import { dataUriSource, toPicture } from "./files/picture";
 import type { Sealer } from "./files/sealing";
 import { createShotFiles, type ShotFiles } from "./files/shot-files";
 import {
@@ -98,7 +98,9 @@ export async function assembleLibrary({
     whileUnchanged: (read) => editing.runExclusive(() => read(store)),
     readPhoto: (photo) => readOriginal(area, photo),
     thumbnails: createThumbnailCache((photo) =>
-      toPicture(device.encoding, thumbnailFiles.read(photo)),
+      toPicture(
+        thumbnailFiles.read(photo).then(dataUriSource(device.encoding)),
+      ),
     ),
     shots: createShotFiles(area, thumbnailFiles, edit),
     beginIntake: () => beginIntake(area, edit),

@@ -1,4 +1,5 @@
 import type { Encoding } from "../../device/encoding";
+import type { PhotoSource } from "../../device/photo-source";
 
 /** A photo on its way to the screen. */
 export type Picture =
@@ -9,15 +10,16 @@ export type Picture =
 export const LOADING_PICTURE: Picture = { status: "loading" };
 
 /** A data URI is the one source that React Native never caches on disk. */
-export function toPicture(
-  encoding: Encoding,
-  jpeg: Promise<Uint8Array>,
-): Promise<Picture> {
-  return jpeg.then(
-    (bytes) => ({
-      status: "ready",
-      uri: `data:image/jpeg;base64,${encoding.toBase64(bytes)}`,
-    }),
+export const dataUriSource =
+  (encoding: Encoding) =>
+  (jpeg: Uint8Array): PhotoSource => ({
+    uri: `data:image/jpeg;base64,${encoding.toBase64(jpeg)}`,
+    release() {},
+  });
+
+export function toPicture(source: Promise<PhotoSource>): Promise<Picture> {
+  return source.then(
+    ({ uri }) => ({ status: "ready", uri }),
     () => ({ status: "damaged" }),
   );
 }

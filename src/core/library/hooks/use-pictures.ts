@@ -23,12 +23,18 @@ export function useOriginal({ id, filePath }: PhotoRef): Picture {
   }>();
   useEffect(() => {
     let wanted = true;
-    const jpeg = library.readPhoto({ id, filePath });
-    void toPicture(library.device.encoding, jpeg).then((picture) => {
+    const source = library
+      .readPhoto({ id, filePath })
+      .then(library.device.photoSource);
+    void toPicture(source).then((picture) => {
       if (wanted) setLoaded({ filePath, picture });
     });
     return () => {
       wanted = false;
+      source.then(
+        (held) => held.release(),
+        () => {},
+      );
     };
   }, [library, id, filePath]);
   return loaded?.filePath === filePath ? loaded.picture : LOADING_PICTURE;
