@@ -10,10 +10,14 @@ import { useToday } from "../../../core/time/use-today";
 /** Lets a launch, or the edit that outdated the snapshot, finish drawing first. */
 const DELAY_MS = 5000;
 
-/** No edit runs meanwhile, so none that outdates the snapshot can be missed. */
-export function refreshSnapshot(library: Library): Promise<void> {
-  return library.edit(async () => {
-    await library.database.takeSnapshot();
+/** An edit needn't wait for the check of the copy, which grows with the library. */
+export async function refreshSnapshot(library: Library): Promise<void> {
+  const { revision } = library.state.getState();
+  await library.database.takeSnapshot();
+  await library.edit(async () => {
+    // One made meanwhile may have outdated it. No other can run during this second try.
+    if (library.state.getState().revision !== revision)
+      await library.database.takeSnapshot();
     return {
       settings: { lastSnapshotAt: localTimestamp(library.device.clock.now()) },
     };
