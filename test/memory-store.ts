@@ -171,7 +171,7 @@ export function createMemoryStore(): LibraryStore {
         count: days.filter((other) => other === day).length,
       }));
     },
-    async readRecords(patientIds) {
+    async readRecords(patientIds, imageIds) {
       const chosen = (id: string) => !patientIds || patientIds.includes(id);
       return {
         patients: patients.filter(({ id }) => chosen(id)).sort(byId),
@@ -180,6 +180,7 @@ export function createMemoryStore(): LibraryStore {
           .sort(byId),
         images: images
           .filter((image) => chosen(filed(image).patientId))
+          .filter(({ id }) => !imageIds || imageIds.includes(id))
           .sort(byId),
       };
     },

@@ -88,10 +88,14 @@ export interface LibraryReader {
   countImagesByDay(filter: ImageFilter): Promise<DayCount[]>;
 
   /**
-   * The whole library, or these patients whole, by id. It takes several reads,
-   * so call it inside `Library.whileUnchanged` or `Library.edit`.
+   * The whole library, or these patients whole, by id. `imageIds` leaves out
+   * every other image. It takes several reads, so call it inside
+   * `Library.whileUnchanged` or `Library.edit`.
    */
-  readRecords(patientIds?: readonly string[]): Promise<Records>;
+  readRecords(
+    patientIds?: readonly string[],
+    imageIds?: readonly string[],
+  ): Promise<Records>;
 }
 
 /** One transaction. Deletions come first; records are added, or replaced by id. */

@@ -142,6 +142,7 @@ async function perform(library, action, values) {
     outcome,
     records.readRecords(),
     records.readRecords([ids.patient]),
+    records.readRecords(undefined, [ids.image]),
     records.getTotals(),
     records.getSettings(),
     records.listPatients({}),

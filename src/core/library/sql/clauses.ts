@@ -5,6 +5,8 @@ import { patientSearchTerms } from "../patient-search";
 /** A test with one parameter. It is left out when that is undefined. */
 type Condition = readonly [sql: string, param: SqlValue | undefined];
 
+const IDS = "(SELECT value FROM json_each(?))";
+
 function allOf(conditions: readonly Condition[]) {
   const tests = ["TRUE"];
   const params: SqlValue[] = [];
@@ -31,10 +33,7 @@ export function patientsMatching({ search = "", dueBy }: PatientFilter) {
 
 export function imagesMatching(filter: ImageFilter) {
   return allOf([
-    [
-      "images.id IN (SELECT value FROM json_each(?))",
-      filter.ids && JSON.stringify(filter.ids),
-    ],
+    [`images.id IN ${IDS}`, filter.ids && JSON.stringify(filter.ids)],
     [
       "lesionId IN (SELECT id FROM lesions WHERE patientId = ?)",
       filter.patientId,
@@ -44,6 +43,24 @@ export function imagesMatching(filter: ImageFilter) {
     ["capturedOn <= ?", filter.toDay],
     ["isUV = ?", filter.isUV === undefined ? undefined : Number(filter.isUV)],
   ]);
+}
+
+export function recordsMatching(
+  patientIds?: readonly string[],
+  imageIds?: readonly string[],
+) {
+  const owners = patientIds && JSON.stringify(patientIds);
+  return {
+    patients: allOf([[`id IN ${IDS}`, owners]]),
+    lesions: allOf([[`patientId IN ${IDS}`, owners]]),
+    images: allOf([
+      [
+        `lesionId IN (SELECT id FROM lesions WHERE patientId IN ${IDS})`,
+        owners,
+      ],
+      [`id IN ${IDS}`, imageIds && JSON.stringify(imageIds)],
+    ]),
+  };
 }
 
 export const LATEST_FIRST =

@@ -16,6 +16,7 @@ import {
   PAGED,
   pageParams,
   patientsMatching,
+  recordsMatching,
 } from "./clauses";
 import { images, lesions, patients } from "./tables";
 
@@ -163,21 +164,17 @@ export function createSqlReader(connection: SqlConnection): LibraryReader {
       );
     },
 
-    async readRecords(patientIds) {
-      const chosen = "(SELECT value FROM json_each(?))";
-      const read = (sql: string, isChosen: string) =>
-        patientIds
-          ? connection.query(`${sql} WHERE ${isChosen} ORDER BY 1`, [
-              JSON.stringify(patientIds),
-            ])
-          : connection.query(`${sql} ORDER BY 1`);
+    async readRecords(patientIds, imageIds) {
+      const chosen = recordsMatching(patientIds, imageIds);
+      const read = (name: keyof typeof chosen, fields: string) =>
+        connection.query(
+          `SELECT ${fields} FROM ${name} ${chosen[name].where} ORDER BY 1`,
+          chosen[name].params,
+        );
       const [patientRows, lesionRows, imageRows] = await Promise.all([
-        read(`SELECT ${patients.fields} FROM patients`, `id IN ${chosen}`),
-        read(`SELECT ${lesions.fields} FROM lesions`, `patientId IN ${chosen}`),
-        read(
-          `SELECT ${images.fields} FROM images`,
-          `lesionId IN (SELECT id FROM lesions WHERE patientId IN ${chosen})`,
-        ),
+        read("patients", patients.fields),
+        read("lesions", lesions.fields),
+        read("images", images.fields),
       ]);
       return {
         patients: patientRows.map(patients.fromRow),

@@ -3,7 +3,7 @@ import { useConfirm } from "../../../components/overlay/use-confirm";
 import type { PickedFile } from "../../../core/device/picker";
 import { useLibrary } from "../../../core/library/hooks/use-library";
 import { countOf } from "../../../core/text/quantities";
-import { checkExport, importLibrary } from "../data/import-library";
+import { checkExport, importLibrary, readLocal } from "../data/import-library";
 import { PREPARING } from "../data/job";
 import { pickedSource, release } from "../data/places";
 import { openExport, readHeader, type OpenedExport } from "../data/read-export";
@@ -59,7 +59,7 @@ export function useImport(checkOnly: boolean, onImported?: () => void) {
         work,
       );
       const local = await library.whileUnchanged((reader) =>
-        reader.readRecords(),
+        readLocal(reader, opened.manifest),
       );
       const preview = previewImport(local, opened.manifest);
       work.stopIfCancelled();

@@ -1,6 +1,7 @@
 import { Refusal } from "../../../core/errors";
 import type { Intake } from "../../../core/library/files/intake";
 import type { Library } from "../../../core/library/library";
+import type { LibraryReader } from "../../../core/library/library-store";
 import type { Image } from "../../../core/library/records";
 import { requireRoom } from "../../../core/storage/free-space";
 import { byId, bytesOf, ownersIn } from "../domain/catalogue";
@@ -11,7 +12,7 @@ import {
   type Skip,
 } from "../domain/import-report";
 import { scratchNeededFor } from "../domain/limits";
-import { detailsOf, type ListedImage } from "../domain/manifest";
+import { detailsOf, type ListedImage, type Manifest } from "../domain/manifest";
 import {
   planImport,
   type Arrival,
@@ -26,6 +27,12 @@ interface ImportOrder {
   readonly acceptSkips?: (count: number) => Promise<boolean>;
 }
 
+/** An export of chosen patients is only merged, which touches no image but its own. */
+export function readLocal(reader: LibraryReader, { scope, images }: Manifest) {
+  const ids = scope === "partial" ? images.map(({ id }) => id) : undefined;
+  return reader.readRecords(undefined, ids);
+}
+
 async function stagePhotos(
   library: Library,
   opened: OpenedExport,
@@ -35,7 +42,9 @@ async function stagePhotos(
 ) {
   const { device } = library;
   const { manifest } = opened;
-  const local = await library.whileUnchanged((reader) => reader.readRecords());
+  const local = await library.whileUnchanged((reader) =>
+    readLocal(reader, manifest),
+  );
   const ownImages = byId(local.images);
   await requireRoom(
     device.files,
@@ -109,7 +118,7 @@ export async function importLibrary(
     job.report({ step: "saving", done: arrivals.size, total: arrivals.size });
     let report!: ImportReport;
     await intake.commit(async (reader) => {
-      const local = await reader.readRecords();
+      const local = await readLocal(reader, manifest);
       const plan = planImport(mode, local, manifest, arrivals);
       report = reportImport(mode, local, manifest, plan, skips);
       return plan.changes;
