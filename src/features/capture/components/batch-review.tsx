@@ -96,8 +96,8 @@ export function BatchReview({ batch, file, review }: Props) {
         batch={batch}
         lesions={lesions}
         header={<MissedBanner lesions={missedLesions(batch, lesions)} />}
-        onInspect={(shot) => setInspected(batch.shots.indexOf(shot))}
-        onAssign={(shot) => setAssigning([shot])}
+        onInspect={setInspected}
+        onAssign={setAssigning}
       />
       {assigning && (
         <LesionPicker

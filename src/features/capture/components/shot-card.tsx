@@ -2,6 +2,7 @@ import Maximize2 from "lucide-react-native/icons/maximize-2";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Trash from "lucide-react-native/icons/trash";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Panel } from "../../../components/card";
 import { Chip } from "../../../components/chip";
@@ -35,11 +36,18 @@ interface Props {
   readonly shot: Shot;
   readonly number: number;
   readonly lesion: Lesion | undefined;
-  readonly onInspect: (shot: Shot) => void;
-  readonly onAssign: (shot: Shot) => void;
+  readonly onInspect: (index: number) => void;
+  readonly onAssign: (shots: readonly Shot[]) => void;
 }
 
-export function ShotCard({ shot, number, lesion, onInspect, onAssign }: Props) {
+// Memoised, so that Save, or a change to one shot, doesn't draw every card again.
+export const ShotCard = memo(function ShotCard({
+  shot,
+  number,
+  lesion,
+  onInspect,
+  onAssign,
+}: Props) {
   const palette = usePalette();
   const { change } = useBatchStore();
   const needsLesion = !lesion && !shot.discarded;
@@ -58,7 +66,7 @@ export function ShotCard({ shot, number, lesion, onInspect, onAssign }: Props) {
       <Touchable
         aria-label={`Enlarge shot ${number}`}
         accessibilityHint={optics}
-        onPress={() => onInspect(shot)}
+        onPress={() => onInspect(number - 1)}
       >
         <Thumbnail
           photo={shot}
@@ -79,7 +87,7 @@ export function ShotCard({ shot, number, lesion, onInspect, onAssign }: Props) {
         aria-label="Lesion"
         accessibilityHint={filedUnder}
         icon={needsLesion ? TriangleAlert : MapPin}
-        onPress={() => onAssign(shot)}
+        onPress={() => onAssign([shot])}
         style={[
           styles.snug,
           needsLesion && {
@@ -101,7 +109,7 @@ export function ShotCard({ shot, number, lesion, onInspect, onAssign }: Props) {
       </View>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: space.tight + space.hair, gap: space.tight + space.hair },

@@ -18,8 +18,8 @@ interface Props {
   readonly batch: Batch;
   readonly lesions: readonly Lesion[];
   readonly header: ReactElement;
-  readonly onInspect: (shot: Shot) => void;
-  readonly onAssign: (shot: Shot) => void;
+  readonly onInspect: (index: number) => void;
+  readonly onAssign: (shots: readonly Shot[]) => void;
 }
 
 export function ShotGrid({ ref, batch, lesions, header, ...actions }: Props) {

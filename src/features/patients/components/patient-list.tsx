@@ -58,7 +58,7 @@ export function PatientList({ filter, onPress, checkedIds, empty }: Props) {
                 patient={item}
                 due={isDue(item, today)}
                 checked={checkedIds?.has(item.id)}
-                onPress={() => onPress(item)}
+                onPress={onPress}
               />
             )}
           />

@@ -1,4 +1,5 @@
 import Check from "lucide-react-native/icons/check";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { RowCard } from "../../../components/card";
 import { Glyph } from "../../../components/glyph";
@@ -17,10 +18,16 @@ interface Props {
   readonly due: boolean;
   /** Makes the row a checkbox. */
   readonly checked?: boolean;
-  readonly onPress: () => void;
+  readonly onPress: (patient: PatientSummary) => void;
 }
 
-export function PatientRow({ patient, due, checked, onPress }: Props) {
+// Memoised, so that a keystroke doesn't draw the old rows again before its search.
+export const PatientRow = memo(function PatientRow({
+  patient,
+  due,
+  checked,
+  onPress,
+}: Props) {
   const palette = usePalette();
   const { label, name, recordNumber, lesionCount, lastCapturedAt } = patient;
   const identity = dotted(name, recordNumber);
@@ -29,7 +36,7 @@ export function PatientRow({ patient, due, checked, onPress }: Props) {
       role={checked === undefined ? "button" : "checkbox"}
       aria-checked={checked}
       highlighted={checked}
-      onPress={onPress}
+      onPress={() => onPress(patient)}
       style={styles.row}
     >
       <View
@@ -62,7 +69,7 @@ export function PatientRow({ patient, due, checked, onPress }: Props) {
       {due && <Tag label="Due" look="warning" />}
     </RowCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: 62, margin: space.tight },

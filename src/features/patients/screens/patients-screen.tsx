@@ -4,7 +4,7 @@ import Images from "lucide-react-native/icons/images";
 import Plus from "lucide-react-native/icons/plus";
 import Settings from "lucide-react-native/icons/settings";
 import Users from "lucide-react-native/icons/users";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/button";
 import { Chip } from "../../../components/chip";
@@ -13,6 +13,7 @@ import { Mark } from "../../../components/mark";
 import { Notice } from "../../../components/notice";
 import { Page } from "../../../components/page";
 import { useCompact } from "../../../components/use-compact";
+import type { Patient } from "../../../core/library/records";
 import { useToday } from "../../../core/time/use-today";
 import { space } from "../../../theme/metrics";
 import { UnexportedNote } from "../../backup/components/unexported-note";
@@ -28,6 +29,10 @@ export function PatientsScreen() {
   const [search, setSearch] = useState("");
   const [dueOnly, setDueOnly] = useState(false);
   const add = () => navigate("PatientEdit", {});
+  const open = useCallback(
+    ({ id }: Patient) => navigate("PatientDetail", { patientId: id }),
+    [navigate],
+  );
 
   return (
     <Page
@@ -71,7 +76,7 @@ export function PatientsScreen() {
       </View>
       <PatientList
         filter={{ search, dueBy: dueOnly ? today : undefined }}
-        onPress={({ id }) => navigate("PatientDetail", { patientId: id })}
+        onPress={open}
         empty={
           dueOnly ? (
             <Notice
