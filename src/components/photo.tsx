@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+import type { SizedPhoto } from "../core/library/drawable-photo";
 import { useOriginal, useThumbnail } from "../core/library/hooks/use-pictures";
 import type { PhotoRef } from "../core/library/records";
 import { photoColors } from "../theme/colors";
@@ -93,7 +94,7 @@ function FittedThumbnail({ photo }: { readonly photo: PhotoRef }) {
 }
 
 interface FullPhotoProps {
-  readonly photo: PhotoRef;
+  readonly photo: SizedPhoto;
   readonly label: string;
   readonly style?: StyleProp<ViewStyle>;
   /** Wraps the picture, to move it. A notice of damage stays where it is. */

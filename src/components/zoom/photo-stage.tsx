@@ -8,26 +8,19 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from "react-native-reanimated";
-import type { PhotoRef } from "../../core/library/records";
+import type { SizedPhoto } from "../../core/library/drawable-photo";
 import { photoColors } from "../../theme/colors";
 import { corner } from "../../theme/metrics";
 import { useMotion } from "../../theme/motion";
 import { FullPhoto } from "../photo";
 import { useSize } from "../use-size";
-import {
-  bounded,
-  fitInside,
-  MAX_SCALE,
-  type Framing,
-  type Size,
-} from "./framing";
+import { bounded, fitInside, MAX_SCALE, type Framing } from "./framing";
 import { AS_TAKEN, type Pose } from "./pose";
 import { usePhotoGestures } from "./use-photo-gestures";
 import { ZoomButtons } from "./zoom-buttons";
 
 export interface PhotoStageProps {
-  /** With its size, panning stops at the photo's edges rather than the frame's. */
-  readonly photo: PhotoRef & Partial<Size>;
+  readonly photo: SizedPhoto;
   readonly label: string;
   /** Stages that share one zoom and pan together. */
   readonly framing: SharedValue<Framing>;

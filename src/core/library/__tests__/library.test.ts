@@ -12,6 +12,7 @@ import {
   savePhoto,
   takeShot,
 } from "../../../../test/test-library";
+import { readDrawable } from "../drawable-photo";
 import { moveImages, saveShots, setRing } from "../edits/image-edits";
 import { addLesion, eraseLesion, moveLesion } from "../edits/lesion-edits";
 import { editPatient, erasePatient } from "../edits/patient-edits";
@@ -94,6 +95,24 @@ describe("photos", () => {
     });
     await library.settled();
     expect(await device.files.size(path)).toBeGreaterThan(3);
+  });
+
+  it("are drawn whole, unless that would be more than a phone can draw", async () => {
+    const render = async (_, { maxEdge }) => ({
+      bytes: Uint16Array.of(maxEdge),
+    });
+    const { library, owner } = await clinic(
+      createNodeDevice({ imageRenderer: { render } }),
+    );
+    const usual = await takeShot(library, owner);
+    const huge = await takeShot(library, owner, undefined, {
+      width: 8064,
+      height: 6048,
+    });
+    expect(await readDrawable(library, usual)).toEqual(usual.jpeg);
+    const [width] = await readDrawable(library, huge);
+    expect(width).toBeGreaterThan(usual.width);
+    expect(width * width * 0.75 * 4).toBeLessThanOrEqual(100e6);
   });
 
   it("go from the disk with their patient", async () => {

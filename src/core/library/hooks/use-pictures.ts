@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
+import { readDrawable, type SizedPhoto } from "../drawable-photo";
 import { LOADING_PICTURE, toPicture, type Picture } from "../files/picture";
 import type { PhotoRef } from "../records";
 import { useLibrary } from "./use-library";
@@ -15,7 +16,12 @@ export function useThumbnail({ id, filePath }: PhotoRef): Picture {
   return useSyncExternalStore(watch, () => thumbnails.peek({ id, filePath }));
 }
 
-export function useOriginal({ id, filePath }: PhotoRef): Picture {
+export function useOriginal({
+  id,
+  filePath,
+  width,
+  height,
+}: SizedPhoto): Picture {
   const library = useLibrary();
   const [loaded, setLoaded] = useState<{
     filePath: string;
@@ -23,9 +29,9 @@ export function useOriginal({ id, filePath }: PhotoRef): Picture {
   }>();
   useEffect(() => {
     let wanted = true;
-    const source = library
-      .readPhoto({ id, filePath })
-      .then(library.device.photoSource);
+    const source = readDrawable(library, { id, filePath, width, height }).then(
+      library.device.photoSource,
+    );
     void toPicture(source).then((picture) => {
       if (wanted) setLoaded({ filePath, picture });
     });
@@ -36,6 +42,6 @@ export function useOriginal({ id, filePath }: PhotoRef): Picture {
         () => {},
       );
     };
-  }, [library, id, filePath]);
+  }, [library, id, filePath, width, height]);
   return loaded?.filePath === filePath ? loaded.picture : LOADING_PICTURE;
 }
