@@ -77,11 +77,11 @@ export function ExportForm({ totals, job, onCreate, onToFolder }: Props) {
       }
       summary={
         <>
-          <ExportContents totals={totals} patientIds={patientIds} />
           <Banner
             look="warning"
             message="The password can't be recovered, and the file can't be opened without it."
           />
+          <ExportContents totals={totals} patientIds={patientIds} />
           <Text color="second">
             A copy left on this phone is no backup. Share the file to another
             device, or export it straight to a drive.

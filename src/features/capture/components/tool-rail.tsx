@@ -88,7 +88,7 @@ export function ToolRail({ capture, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  rail: { paddingTop: space.small, paddingBottom: space.tight },
+  rail: { paddingVertical: space.small },
   tools: { flexDirection: "row", alignItems: "center", gap: space.hair },
   tool: { flex: 1, paddingHorizontal: 0 },
   sliders: { flexGrow: 1, justifyContent: "center" },

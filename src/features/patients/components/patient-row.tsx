@@ -55,10 +55,20 @@ export const PatientRow = memo(function PatientRow({
         )}
       </View>
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={1}>
-          {label}
-          {identity !== "" && <Text color="second">{`  ${identity}`}</Text>}
-        </Text>
+        <View style={styles.names}>
+          <Text
+            variant="strong"
+            numberOfLines={1}
+            style={identity ? styles.label : styles.words}
+          >
+            {label}
+          </Text>
+          {identity !== "" && (
+            <Text color="second" numberOfLines={1} style={styles.words}>
+              {identity}
+            </Text>
+          )}
+        </View>
         <Text variant="caption" color="muted" numberOfLines={1}>
           {dotted(
             countOf(lesionCount, "lesion"),
@@ -74,6 +84,8 @@ export const PatientRow = memo(function PatientRow({
 const styles = StyleSheet.create({
   row: { minHeight: 62, margin: space.tight },
   words: { flex: 1 },
+  names: { flexDirection: "row", gap: space.tight + space.hair },
+  label: { maxWidth: "65%" },
   disc: {
     width: 40,
     height: 40,
