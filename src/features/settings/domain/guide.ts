@@ -46,7 +46,7 @@ export const GUIDE = [
   {
     title: "Mending a mistake",
     paragraphs: [
-      "A saved image can be moved to another lesion, and a lesion to another patient. “Edit lesion” changes its label or site.",
+      "A saved image can be moved to another lesion, and a lesion to another patient. “Edit”, on a lesion's screen, changes its label or site.",
       "Archive a lesion that you no longer follow: it keeps its photos and leaves the follow-up round. Deleting can't be undone.",
     ],
   },
