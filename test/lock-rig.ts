@@ -5,7 +5,7 @@ import { whatShows } from "../src/features/lock/domain/lock-machine";
 import { createLock } from "../src/features/lock/store/lock-store";
 
 /** Seconds that pass, a move of the app, a request for a prompt, or the latest prompt's answer. */
-export type Step = number | PresenceState | "ask" | PromptAnswer;
+type Step = number | PresenceState | "ask" | PromptAnswer;
 
 /** The app's lock, just launched, on a phone that does only what a test says. */
 export function lockRig(chosen: Partial<Settings> = {}) {

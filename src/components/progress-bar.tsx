@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { corner } from "../theme/metrics";
 import { usePalette } from "../theme/tone";
+import { clamp } from "./clamp";
 
 interface Props {
   readonly label: string;
@@ -10,7 +11,7 @@ interface Props {
 
 export function ProgressBar({ label, fraction }: Props) {
   const palette = usePalette();
-  const percent = Math.floor(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.floor(clamp(fraction, 0, 1) * 100);
   return (
     <View
       accessible

@@ -9,6 +9,7 @@ import {
 } from "react-native";
 import { corner, size } from "../theme/metrics";
 import { usePalette } from "../theme/tone";
+import { clamp } from "./clamp";
 
 const THUMB = 24;
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
@@ -54,11 +55,11 @@ export function Slider({
   const rail = useRef({ left: 0, width: 0 });
   // Phones take only whole numbers as a range's values.
   const whole = (number: number) => Math.round(number / Math.min(step, 1));
-  const filled = Math.min(1, Math.max(0, (value - min) / (max - min || 1)));
+  const filled = clamp((value - min) / (max - min || 1), 0, 1);
 
   function moveTo(target: number) {
     const snapped = Number((Math.round(target / step) * step).toFixed(6));
-    const next = Math.min(max, Math.max(min, snapped));
+    const next = clamp(snapped, min, max);
     if (!disabled && (resting || next !== value)) onChange(next);
   }
 

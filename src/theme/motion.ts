@@ -2,7 +2,7 @@ import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 
 /** Every animation in the app takes its timing from here. */
-export interface Motion {
+interface Motion {
   /** False under reduce-motion: things may then fade, but never travel or scale. */
   readonly moves: boolean;
   readonly moveMs: number;

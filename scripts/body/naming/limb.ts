@@ -1,6 +1,6 @@
 import { MathUtils, Vector3 } from "three";
 
-export const FRONT = new Vector3(0, 0, 1);
+const FRONT = new Vector3(0, 0, 1);
 const OUTWARD = new Vector3(1, 0, 0);
 
 /** Where a point lies on the limb between two joints. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { dialogScrim } from "../../theme/colors";
 import { space } from "../../theme/metrics";
 import { Appear } from "../appear";
+import { Button } from "../button";
 import { Panel } from "../card";
 import { useBackButton } from "../cover";
 import { FormScroll } from "../form/form-scroll";
@@ -12,7 +13,7 @@ import { Text } from "../text";
 import { useAnnouncement } from "../use-announcement";
 import { Overlay } from "./overlay";
 
-interface Props {
+interface CardProps {
   readonly title: string;
   /** Called for the system's Back button. */
   readonly onDismiss: () => void;
@@ -31,7 +32,7 @@ export function DialogCard({
   actions,
   layout = "question",
   children,
-}: Props) {
+}: CardProps) {
   const padding = useSafePadding();
   useBackButton(onDismiss);
   useAnnouncement(title);
@@ -72,11 +73,26 @@ export function DialogCard({
   );
 }
 
+interface Props extends Omit<CardProps, "actions"> {
+  /** Controls that go before the dialog's own buttons. */
+  readonly tools?: ReactNode;
+  /** Names the button that does as Back does. Null leaves it out. */
+  readonly dismiss?: "Close" | "Cancel" | null;
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+}
+
 /** Open for as long as it is mounted. */
-export function Dialog(props: Props) {
+export function Dialog({ tools, dismiss = "Close", action, ...card }: Props) {
+  const actions = (
+    <>
+      {tools}
+      {dismiss && <Button label={dismiss} onPress={card.onDismiss} />}
+      {action && <Button look="filled" {...action} />}
+    </>
+  );
   return (
     <Overlay>
-      <DialogCard {...props} />
+      <DialogCard {...card} actions={actions} />
     </Overlay>
   );
 }

@@ -6,7 +6,7 @@ import { size, space } from "../../theme/metrics";
 import { Button } from "../button";
 import { Dialog } from "./dialog";
 
-export interface MenuItem {
+interface MenuItem {
   readonly label: string;
   readonly icon: LucideIcon;
   readonly onPress: () => void;
@@ -31,12 +31,7 @@ export function Menu({ title, items }: Props) {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Dialog
-          title={title}
-          layout="menu"
-          onDismiss={close}
-          actions={<Button label="Close" onPress={close} />}
-        >
+        <Dialog title={title} layout="menu" onDismiss={close}>
           <View style={styles.items}>
             {items.map(({ label, icon, danger, onPress }) => (
               <Button

@@ -1,7 +1,5 @@
-export interface Size {
-  readonly width: number;
-  readonly height: number;
-}
+import { clamp } from "../clamp";
+import type { Size } from "../use-size";
 
 export interface Point {
   readonly x: number;
@@ -23,18 +21,14 @@ export interface Fit {
 export const WHOLE: Framing = { scale: 1, x: 0, y: 0 };
 export const MAX_SCALE = 8;
 
-/** A photo of unknown size is taken to fill the frame. */
-export function fitInside(
-  frame: Size,
-  { width = frame.width, height = frame.height }: Partial<Size>,
-): Fit {
+export function fitInside(frame: Size, { width, height }: Size): Fit {
   const ratio = Math.min(frame.width / width, frame.height / height);
   return { frame, photo: { width: width * ratio, height: height * ratio } };
 }
 
 export function within(value: number, limit: number): number {
   "worklet";
-  return Math.min(limit, Math.max(-limit, value));
+  return clamp(value, -limit, limit);
 }
 
 /** Leaves no gap at an edge that the photo is large enough to cover. */
@@ -79,7 +73,7 @@ export function zoomed(
   "worklet";
   const from = bounded(framing, fit);
   const centre = centreOf(fit);
-  const scale = Math.min(MAX_SCALE, Math.max(1, from.scale * factor));
+  const scale = clamp(from.scale * factor, 1, MAX_SCALE);
   const change = 1 / scale - 1 / from.scale;
   return bounded(
     {

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/button";
 import { DateFields } from "../../../components/form/date-fields";
 import { Dialog } from "../../../components/overlay/dialog";
 import { RadioGroup } from "../../../components/radio-group";
@@ -35,18 +34,11 @@ export function DateRangeDialog({ range, onChoose, onClose }: Props) {
       title="Show which dates?"
       layout="form"
       onDismiss={onClose}
-      actions={
-        <>
-          <Button label="Cancel" onPress={onClose} />
-          <Button
-            label="Apply"
-            look="filled"
-            onPress={() =>
-              typed.range ? onChoose(typed.range) : setTried(true)
-            }
-          />
-        </>
-      }
+      dismiss="Cancel"
+      action={{
+        label: "Apply",
+        onPress: () => (typed.range ? onChoose(typed.range) : setTried(true)),
+      }}
     >
       <RadioGroup
         label="Recent dates"

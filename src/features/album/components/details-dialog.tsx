@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/button";
 import { Dialog } from "../../../components/overlay/dialog";
 import { Text } from "../../../components/text";
 import type { FiledImage } from "../../../core/library/library-store";
@@ -13,12 +12,7 @@ interface Props {
 
 export function DetailsDialog({ image, onClose }: Props) {
   return (
-    <Dialog
-      title="Image details"
-      layout="form"
-      onDismiss={onClose}
-      actions={<Button label="Close" onPress={onClose} />}
-    >
+    <Dialog title="Image details" layout="form" onDismiss={onClose}>
       <View style={styles.facts}>
         {Object.entries(imageFacts(image)).map(([name, value]) => (
           <View key={name} accessible style={styles.fact}>

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { Button } from "../../../components/button";
 import { Dialog } from "../../../components/overlay/dialog";
 import { useAction } from "../../../components/use-action";
 import { setImageKind } from "../../../core/library/edits/image-edits";
@@ -31,12 +30,8 @@ export function KindDialog({ image, onClose }: Props) {
       title="How was this image taken?"
       layout="form"
       onDismiss={onClose}
-      actions={
-        <>
-          <Button label="Cancel" onPress={onClose} />
-          <Button label="Save" look="filled" onPress={save} />
-        </>
-      }
+      dismiss="Cancel"
+      action={{ label: "Save", onPress: save }}
     >
       <KindChips
         kind={{ ...image, ...changes }}

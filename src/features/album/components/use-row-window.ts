@@ -5,6 +5,7 @@ import {
   type NativeSyntheticEvent,
   type ScrollView,
 } from "react-native";
+import { clamp } from "../../../components/clamp";
 import { rowsInSight, widened } from "../domain/grid-shape";
 
 const SPARE_ROWS = 3;
@@ -41,8 +42,7 @@ export function useRowWindow(count: number, rowHeight: number, height: number) {
     return () => clearTimeout(timer);
   }, [anchor]);
 
-  const clamp = (y: number) => Math.min(travel, Math.max(0, y));
-  const top = clamp(anchor.top);
+  const top = clamp(anchor.top, 0, travel);
   const inSight = rowsInSight(rowHeight, top, height);
   return {
     scrollProps: { ref: scroller, onScroll, scrollEventThrottle: 16 },
@@ -51,7 +51,7 @@ export function useRowWindow(count: number, rowHeight: number, height: number) {
     top,
     mounted: widened(inSight, anchor.spare, count),
     jumpTo(target: number) {
-      const y = clamp(Math.round(target));
+      const y = clamp(Math.round(target), 0, travel);
       setAnchor({ top: y, spare: 0 });
       scroller.current?.scrollTo({ y, animated: false });
     },

@@ -30,12 +30,7 @@ function FindingBlock({ title, look, lines }: Finding) {
         />
       )}
       {open && (
-        <Dialog
-          title={title}
-          layout="list"
-          onDismiss={close}
-          actions={<Button label="Close" onPress={close} />}
-        >
+        <Dialog title={title} layout="list" onDismiss={close}>
           <FlashList
             data={lines}
             tabIndex={0}

@@ -1,8 +1,9 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { useSize } from "../../../components/use-size";
 import type { SceneHost } from "../../../core/device/scene-host";
-import { lensFor, type Frame, type Lens, type Spot } from "../domain/lens";
+import { lensFor, type Lens, type Spot } from "../domain/lens";
 import { nearestView } from "../domain/pose";
 import { stretched, turned } from "../domain/pose-moves";
 import { BodyScene } from "./body-scene";
@@ -21,7 +22,7 @@ interface Props extends Omit<MarkerLayerProps, "frame"> {
 /** The canvas and what lies over it. Until the body is drawn, nothing shows and nothing can be tapped. */
 export function BodyStage({ Host, onTap, ...markers }: Props) {
   const { skin, poses } = markers;
-  const [measured, setMeasured] = useState<Frame>();
+  const [measured, onLayout] = useSize();
   const [drawn, setDrawn] = useState(false);
   const frame = drawn ? measured : undefined;
   const view = useStore(poses, nearestView);
@@ -54,7 +55,7 @@ export function BodyStage({ Host, onTap, ...markers }: Props) {
         role="img"
         aria-label={`Body map, ${view.toLowerCase()} view`}
         aria-busy={!frame}
-        onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout)}
+        onLayout={onLayout}
         style={StyleSheet.absoluteFill}
         {...touch}
       >

@@ -2,7 +2,6 @@ import { FlashList } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useMemo, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Button } from "../../../components/button";
 import { RowCard } from "../../../components/card";
 import { SearchField } from "../../../components/form/search-field";
 import { Notice } from "../../../components/notice";
@@ -66,17 +65,15 @@ export function SiteChooser({ onChoose, onClose }: Props) {
       title="Choose a site"
       layout="list"
       onDismiss={onClose}
-      actions={
-        <>
-          <SearchField
-            label="Search sites"
-            value={search}
-            onChange={setSearch}
-            style={styles.search}
-          />
-          <Button label="Cancel" onPress={onClose} />
-        </>
+      tools={
+        <SearchField
+          label="Search sites"
+          value={search}
+          onChange={setSearch}
+          style={styles.search}
+        />
       }
+      dismiss="Cancel"
     >
       {sites.length === 0 ? (
         <Notice

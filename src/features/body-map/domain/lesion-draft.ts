@@ -12,7 +12,7 @@ import { regionNamed, REGIONS } from "./regions";
 import { markedSide, sidesNamedIn } from "./sides";
 import { isSuggestedLabel, suggestLabel } from "./suggested-label";
 
-export interface LesionDraft {
+interface LesionDraft {
   /** Where the marker is, under the name that it had when it was placed. */
   readonly site: Site | null;
   readonly name: string;
@@ -21,7 +21,7 @@ export interface LesionDraft {
 
 type Labelled = Site & { readonly label: string };
 
-export interface DraftReading {
+interface DraftReading {
   /** Null while there is a problem. */
   readonly details: Labelled | null;
   readonly siteProblem: string | null;

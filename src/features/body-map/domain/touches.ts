@@ -4,7 +4,7 @@ import type { Stretch } from "./pose-moves";
 /** A finger may slip this far, in points, and still be tapping. */
 const TAP_SLOP = 8;
 
-export interface Touching {
+interface Touching {
   readonly phase: "tapping" | "turning" | "stretching";
   /** Where the fingers were when they last had an effect. */
   readonly fingers: readonly Spot[];

@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useStore } from "zustand";
 import { Banner } from "../../../components/banner";
-import { Button } from "../../../components/button";
 import { Dialog } from "../../../components/overlay/dialog";
 import { Text } from "../../../components/text";
 import { countOf } from "../../../core/text/quantities";
@@ -20,9 +19,8 @@ export function FailedShotsDialog() {
     <Dialog
       title={`${countOf(failed.length, "shot was", "shots were")} not taken`}
       onDismiss={acknowledgeFailures}
-      actions={
-        <Button label="OK" look="filled" onPress={acknowledgeFailures} />
-      }
+      dismiss={null}
+      action={{ label: "OK", onPress: acknowledgeFailures }}
     >
       <Banner look="danger" message={reasons.join(" ")} />
       <Text color="second">

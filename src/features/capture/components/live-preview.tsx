@@ -1,5 +1,6 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { NO_ROOM, useSize } from "../../../components/use-size";
+import { fitInside } from "../../../components/zoom/framing";
 import { useDevice } from "../../../core/device-context";
 import { FocusSurface } from "./focus-surface";
 import { GhostImage, type Ghost } from "./ghost";
@@ -16,8 +17,8 @@ interface Props {
 export function LivePreview({ capture, ghost, low }: Props) {
   const { Preview } = useDevice().camera;
   const { camera, settings } = capture;
-  const [width, setWidth] = useState(0);
-  const frame = { width, height: (width * 3) / 4 };
+  const [room = NO_ROOM, onLayout] = useSize();
+  const frame = fitInside(room, { width: 4, height: 3 }).photo;
 
   function focusAutomatically() {
     if (settings.focusPosition !== null)
@@ -25,12 +26,7 @@ export function LivePreview({ capture, ghost, low }: Props) {
   }
 
   return (
-    <View
-      onLayout={({ nativeEvent: { layout } }) =>
-        setWidth(Math.min(layout.width, (layout.height * 4) / 3))
-      }
-      style={[styles.room, low && styles.low]}
-    >
+    <View onLayout={onLayout} style={[styles.room, low && styles.low]}>
       <View style={[styles.frame, frame]}>
         <Preview
           active={camera.active}

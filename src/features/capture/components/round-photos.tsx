@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/button";
 import { Dialog } from "../../../components/overlay/dialog";
 import { Text } from "../../../components/text";
 import { Touchable } from "../../../components/touchable";
@@ -70,7 +69,6 @@ export function RoundPhotos({ lesion, history, copiedImageId }: Props) {
           title={dotted(lesion.label, siteName(lesion))}
           layout="form"
           onDismiss={close}
-          actions={<Button label="Close" onPress={close} />}
         >
           <View style={[styles.photos, styles.enlarged]}>{photos(280)}</View>
           {lesion.note ? <Text>{lesion.note}</Text> : null}

@@ -1,6 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/button";
 import { RowCard } from "../../../components/card";
 import { Dialog } from "../../../components/overlay/dialog";
 import { Thumbnail } from "../../../components/photo";
@@ -48,7 +47,7 @@ export function ImageChooser({ series, other, onChoose, onClose }: Props) {
       title={`Images of ${series.image.lesionLabel}`}
       layout="list"
       onDismiss={onClose}
-      actions={<Button label="Cancel" onPress={onClose} />}
+      dismiss="Cancel"
     >
       <View style={styles.list}>
         <FlashList

@@ -1,6 +1,5 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
-import { Button } from "../../../components/button";
 import { Loaded } from "../../../components/loaded";
 import { Notice } from "../../../components/notice";
 import { Dialog } from "../../../components/overlay/dialog";
@@ -40,12 +39,8 @@ export function LesionChooser({
       title={title}
       layout="list"
       onDismiss={onClose}
-      actions={
-        <>
-          {action}
-          <Button label="Cancel" onPress={onClose} />
-        </>
-      }
+      tools={action}
+      dismiss="Cancel"
     >
       <Loaded query={query}>
         {(lesions) =>

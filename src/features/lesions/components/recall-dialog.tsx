@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/button";
 import { DateFields } from "../../../components/form/date-fields";
 import { TextField } from "../../../components/form/text-field";
 import { Dialog } from "../../../components/overlay/dialog";
@@ -71,12 +70,8 @@ export function RecallDialog({ lesion, onClose }: Props) {
       title="Note and next check"
       layout="form"
       onDismiss={cancel}
-      actions={
-        <>
-          <Button label="Cancel" onPress={cancel} />
-          <Button label="Save" look="filled" onPress={save} />
-        </>
-      }
+      dismiss="Cancel"
+      action={{ label: "Save", onPress: save }}
     >
       <RadioGroup
         label="Next check"

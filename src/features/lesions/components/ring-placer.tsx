@@ -1,6 +1,9 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import { clamp } from "../../../components/clamp";
 import { FullPhoto } from "../../../components/photo";
+import { NO_ROOM, useSize } from "../../../components/use-size";
+import { fitInside } from "../../../components/zoom/framing";
 import type { Image } from "../../../core/library/records";
 import { photoColors } from "../../../theme/colors";
 import { corner } from "../../../theme/metrics";
@@ -17,14 +20,12 @@ interface Props {
   readonly onChange: (ring: RingPosition) => void;
 }
 
-const fraction = (part: number, whole: number) =>
-  Math.min(1, Math.max(0, part / whole));
+const fraction = (part: number, whole: number) => clamp(part / whole, 0, 1);
 
 /** The photo, on which a tap or a drag puts the ring. */
 export function RingPlacer({ image, ring, onChange }: Props) {
-  const [box, setBox] = useState({ width: 0, height: 0 });
-  const scale = Math.min(box.width / image.width, box.height / image.height);
-  const shown = { width: image.width * scale, height: image.height * scale };
+  const [room = NO_ROOM, onLayout] = useSize();
+  const shown = fitInside(room, image).photo;
   const origin = useRef({ x: 0, y: 0 });
 
   // On Android a move's own location is within whatever view the finger is over.
@@ -41,10 +42,7 @@ export function RingPlacer({ image, ring, onChange }: Props) {
   }
 
   return (
-    <View
-      onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
-      style={styles.stage}
-    >
+    <View onLayout={onLayout} style={styles.stage}>
       <View
         onStartShouldSetResponder={() => true}
         onResponderGrant={grab}

@@ -8,18 +8,17 @@ import {
 import { Keyboard, Text, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import { createStore } from "zustand/vanilla";
+import { InApp } from "../../../../test/in-app";
 import { createNodeDevice } from "../../../../test/node-device";
 import { openTestLibrary } from "../../../../test/test-library";
-import { DeviceProvider } from "../../../core/device-context";
 import { changeSettings } from "../../../core/library/edits/settings-edits";
-import { LibraryProvider } from "../../../core/library/hooks/use-library";
 import { LockGate } from "../components/lock-gate";
 
 test("on a phone the lock also takes the Back button and the keyboard, and lies over iOS's sheets", async () => {
   const presence = createStore(() => "active");
   const backListeners = new Set();
   const dismiss = jest.spyOn(Keyboard, "dismiss");
-  const { device, library } = await openTestLibrary(
+  const { library } = await openTestLibrary(
     createNodeDevice({
       presence: { current: presence.getState, subscribe: presence.subscribe },
       display: { AboveSheets: FullWindowOverlay },
@@ -33,13 +32,11 @@ test("on a phone the lock also takes the Back button and the keyboard, and lies 
   );
   await changeSettings(library, { lockTimeoutSec: 0 });
   render(
-    <DeviceProvider value={device}>
-      <LibraryProvider value={library}>
-        <LockGate>
-          <Text>P-01</Text>
-        </LockGate>
-      </LibraryProvider>
-    </DeviceProvider>,
+    <InApp library={library}>
+      <LockGate>
+        <Text>P-01</Text>
+      </LockGate>
+    </InApp>,
     { wrapper: View },
   );
   const mounted = () =>

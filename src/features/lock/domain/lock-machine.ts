@@ -32,7 +32,7 @@ interface Absence {
   readonly excusedUntilMs: number;
 }
 
-export interface LockState {
+interface LockState {
   /** "in-doubt" is locked, unless an answer now shows that the absence was only a prompt. */
   readonly access: "open" | "in-doubt" | "locked";
   readonly absence: Absence | null;
@@ -51,7 +51,7 @@ export type LockEvent =
     };
 
 /** What holds when an event happens. The wall clock is no part of it. */
-export interface Moment {
+interface Moment {
   readonly uptimeMs: number;
   readonly lockEnabled: boolean;
   readonly lockTimeoutSec: number;

@@ -11,12 +11,7 @@ export function NotesButton({ notes }: { readonly notes: string }) {
     <>
       <Button label="Notes" icon={NotepadText} onPress={() => setOpen(true)} />
       {open && (
-        <Dialog
-          title="Notes"
-          layout="form"
-          onDismiss={close}
-          actions={<Button label="Close" onPress={close} />}
-        >
+        <Dialog title="Notes" layout="form" onDismiss={close}>
           <Text>{notes}</Text>
         </Dialog>
       )}

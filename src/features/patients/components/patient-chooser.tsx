@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Button } from "../../../components/button";
 import { SearchField } from "../../../components/form/search-field";
 import { Dialog } from "../../../components/overlay/dialog";
 import type { PatientSummary } from "../../../core/library/library-store";
@@ -28,7 +27,7 @@ export function PatientChooser({
       title={title}
       layout="list"
       onDismiss={onClose}
-      actions={
+      tools={
         <>
           <SearchField
             label="Search patients"
@@ -37,13 +36,10 @@ export function PatientChooser({
             style={styles.search}
           />
           {action}
-          {checkedIds ? (
-            <Button label="Done" look="filled" onPress={onClose} />
-          ) : (
-            <Button label="Cancel" onPress={onClose} />
-          )}
         </>
       }
+      dismiss={checkedIds ? null : "Cancel"}
+      action={checkedIds && { label: "Done", onPress: onClose }}
     >
       <PatientList
         filter={{ search }}

@@ -34,12 +34,7 @@ export function AboutCard() {
         <Button label="Licences" onPress={() => setReading("Licences")} />
       </View>
       {reading && (
-        <Dialog
-          title={reading}
-          layout="list"
-          onDismiss={close}
-          actions={<Button label="Close" onPress={close} />}
-        >
+        <Dialog title={reading} layout="list" onDismiss={close}>
           {reading === "Guide" ? <TopicList topics={GUIDE} /> : <LicenceList />}
         </Dialog>
       )}

@@ -11,7 +11,7 @@ const READING_TIME_MS = 60 * 60_000;
 
 const offersOf = new Map<Path, readonly Promise<ShareOutcome>[]>();
 
-export type HandOff = (
+type HandOff = (
   folder: Path,
   paths: readonly Path[],
   mimeType: string,

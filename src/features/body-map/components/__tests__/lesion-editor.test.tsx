@@ -4,14 +4,12 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
-import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { InApp } from "../../../../../test/in-app";
 import {
   addPatientWithLesion,
   openTestLibrary,
 } from "../../../../../test/test-library";
 import { OverlayHost } from "../../../../components/overlay/overlay-host";
-import { DeviceProvider } from "../../../../core/device-context";
-import { LibraryProvider } from "../../../../core/library/hooks/use-library";
 import { LesionEditor } from "../lesion-editor";
 
 const UNHURRIED = { timeout: 30_000 };
@@ -25,19 +23,15 @@ test("a failed save loses nothing, and further taps on Save add the lesion once"
   // In the background, no canvas is started.
   jest.spyOn(device.presence, "current").mockReturnValue("background");
   render(
-    <DeviceProvider value={device}>
-      <LibraryProvider value={library}>
-        <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-          <OverlayHost>
-            <LesionEditor
-              patientId={patientId}
-              onSaved={onSaved}
-              onClose={jest.fn()}
-            />
-          </OverlayHost>
-        </SafeAreaInsetsContext>
-      </LibraryProvider>
-    </DeviceProvider>,
+    <InApp library={library}>
+      <OverlayHost>
+        <LesionEditor
+          patientId={patientId}
+          onSaved={onSaved}
+          onClose={jest.fn()}
+        />
+      </OverlayHost>
+    </InApp>,
   );
   await press("Choose from list");
   await press(/^Frontal scalp/);

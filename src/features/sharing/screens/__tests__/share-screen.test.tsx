@@ -5,7 +5,7 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
-import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { InApp } from "../../../../../test/in-app";
 import { cameraExif, pictureAfter } from "../../../../../test/jpeg-parts";
 import { createNodeDevice } from "../../../../../test/node-device";
 import {
@@ -15,11 +15,8 @@ import {
 } from "../../../../../test/test-library";
 import { Covered } from "../../../../components/cover";
 import { OverlayHost } from "../../../../components/overlay/overlay-host";
-import { DeviceProvider } from "../../../../core/device-context";
-import { LibraryProvider } from "../../../../core/library/hooks/use-library";
 import { ShareScreen } from "../share-screen";
 
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const eventually = (check) => waitFor(check, { timeout: 30_000 });
 const shows = (text) => eventually(() => screen.getByText(text));
 const press = (name, role = "button") =>
@@ -44,17 +41,13 @@ async function openShare(count) {
   }
   const route = { params: { imageIds: images.map(({ id }) => id) } };
   const under = (cover) => (
-    <DeviceProvider value={device}>
-      <LibraryProvider value={library}>
-        <SafeAreaInsetsContext value={NO_INSETS}>
-          <Covered by={cover}>
-            <OverlayHost>
-              <ShareScreen route={route} />
-            </OverlayHost>
-          </Covered>
-        </SafeAreaInsetsContext>
-      </LibraryProvider>
-    </DeviceProvider>
+    <InApp library={library}>
+      <Covered by={cover}>
+        <OverlayHost>
+          <ShareScreen route={route} />
+        </OverlayHost>
+      </Covered>
+    </InApp>
   );
   render(under("none"));
   await shows("Share files");
