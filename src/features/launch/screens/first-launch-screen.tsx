@@ -7,7 +7,7 @@ import { Text } from "../../../components/text";
 import { useAction } from "../../../components/use-action";
 import { changeSettings } from "../../../core/library/edits/settings-edits";
 import { useLibrary } from "../../../core/library/hooks/use-library";
-import { DISCLAIMER } from "../domain/disclaimer";
+import { DisclaimerPoints } from "../components/disclaimer-points";
 
 const ImportFlow = deferred(
   async () => (await import("../../backup/components/import-flow")).ImportFlow,
@@ -52,11 +52,7 @@ export function FirstLaunchScreen() {
       <Text role="heading" variant="section">
         Before you start
       </Text>
-      {DISCLAIMER.map((paragraph) => (
-        <Text key={paragraph} color="second">
-          {paragraph}
-        </Text>
-      ))}
+      <DisclaimerPoints />
     </FrontPage>
   );
 }

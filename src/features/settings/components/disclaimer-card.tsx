@@ -1,15 +1,10 @@
-import { Text } from "../../../components/text";
-import { DISCLAIMER } from "../../launch/domain/disclaimer";
+import { DisclaimerPoints } from "../../launch/components/disclaimer-points";
 import { SettingsCard } from "./settings-card";
 
 export function DisclaimerCard() {
   return (
     <SettingsCard title="Disclaimer">
-      {DISCLAIMER.map((paragraph) => (
-        <Text key={paragraph} color="second">
-          {paragraph}
-        </Text>
-      ))}
+      <DisclaimerPoints />
     </SettingsCard>
   );
 }
