@@ -7,6 +7,11 @@ interface Props {
   readonly height: number;
 }
 
+/** The height at which a photo fits a 4:3 frame of this width. */
+export function heightWithin(width: number, image: Image): number {
+  return width * Math.min(3 / 4, image.height / image.width);
+}
+
 /** The whole photo, uncropped, with its ring if it has one. */
 export function LocatorThumbnail({ image, height }: Props) {
   const { ringX, ringY } = image;

@@ -48,7 +48,8 @@ export function NextVisitCards({ lesion, images }: LesionFile) {
         <View style={styles.fill}>
           <Text variant="strong">{nextCheck}</Text>
           <Text variant="caption" color="muted" numberOfLines={2}>
-            {lesion.note ?? "Add a note or a date"}
+            {lesion.note ??
+              (lesion.nextCheckOn ? "Add a note" : "Add a note or a date")}
           </Text>
         </View>
       </RowCard>

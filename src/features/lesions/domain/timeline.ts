@@ -15,6 +15,24 @@ export function groupByDay<T extends Image>(
   return [...days];
 }
 
+/** Days share a row while their images fit in it. A longer day has a row to itself. */
+export function dayRows<T extends Image>(
+  images: readonly T[],
+  columns: number,
+): [Day, T[]][][] {
+  const rows: [Day, T[]][][] = [];
+  let free = 0;
+  for (const [day, ofDay] of groupByDay(images)) {
+    if (ofDay.length > free) {
+      rows.push([]);
+      free = columns;
+    }
+    rows.at(-1)?.push([day, ofDay]);
+    free -= ofDay.length;
+  }
+  return rows;
+}
+
 /** The first and the latest image, like with like where another day has one. */
 export function firstAndLatest(
   images: readonly Image[],

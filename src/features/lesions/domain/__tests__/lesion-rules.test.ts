@@ -1,7 +1,7 @@
 import { anImage } from "../../../../../test/builders";
 import { offsetToReveal } from "../card-scrolling";
 import { isDue, monthsAfter } from "../recall";
-import { firstAndLatest, groupByDay, locatorOf } from "../timeline";
+import { dayRows, firstAndLatest, groupByDay, locatorOf } from "../timeline";
 
 const taken = (id, day, fields = {}) =>
   anImage(
@@ -19,6 +19,16 @@ it("groups images on the day where they were taken, in the order taken", () => {
     ["2026-05-02", [{ id: "c" }]],
     ["2026-05-01", [{ id: "a" }, { id: "b" }]],
   ]);
+});
+
+it("puts days in one row while they fit, and never splits or reorders one", () => {
+  const images = [..."9887666654"].map((day, id) =>
+    taken(id, `2026-05-0${day}`),
+  );
+  const rows = dayRows(images, 3).map((row) =>
+    row.map(([day, ofDay]) => day.at(-1).repeat(ofDay.length)),
+  );
+  expect(rows).toEqual([["9", "88"], ["7"], ["6666"], ["5", "4"]]);
 });
 
 it("compares the latest image with the first of its kind, or else the first", () => {
