@@ -1,3 +1,4 @@
+import { addLesion } from "./support/add-lesion";
 import { cells, photos, watch } from "./support/album";
 import { doubleTap, drag, pinch } from "./support/fingers";
 import { expect, test } from "./support/test";
@@ -80,4 +81,22 @@ test("a saved image's kind and lesion can be put right", async ({ app }) => {
   await expect(cells(app, "P-05 · Back 1")).toHaveCount(3);
   await app.control("checkbox", "UV").check();
   await expect(cells(app)).toHaveAccessibleName(/Back 1.*Non-polarized · UV$/);
+});
+
+test("an image can be moved to a patient who has no lesion yet", async ({
+  app,
+}) => {
+  await app.open("demo");
+  await app.press(/^P-06/, "Album");
+  await expect(app.heading("No images yet")).toBeVisible();
+  await app.press("Back", "Back", /^P-04/, "Album");
+  await app
+    .button(/^Open P-04/)
+    .first()
+    .click();
+
+  await app.press("Move", "Another patient", /^P-06/);
+  await addLesion(app, "left forearm");
+  await app.press(/^Forearm 1/, "Move");
+  await expect(app.heading("P-06 · Forearm 1")).toBeVisible();
 });

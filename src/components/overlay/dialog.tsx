@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   question: { maxWidth: 460 },
   form: { maxWidth: 620, paddingTop: space.medium },
   menu: { maxWidth: 380, paddingTop: space.medium },
-  list: { maxWidth: 620, flex: 1, paddingVertical: space.medium },
+  list: { maxWidth: 740, flex: 1, paddingVertical: space.medium },
   body: { flexGrow: 0 },
   row: { flexDirection: "row", alignItems: "center", gap: space.small },
   footer: { flexWrap: "wrap", justifyContent: "flex-end" },

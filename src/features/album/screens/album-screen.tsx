@@ -57,7 +57,7 @@ export function AlbumScreen({
         };
   useAnnouncement(count > 0 && whose ? dotted(bar.title, whose) : null);
 
-  const empty = isFiltered(filter) ? (
+  const empty = isFiltered({ ...filter, patientId: undefined }) ? (
     <Notice
       icon={SearchX}
       title="No images match"
@@ -69,7 +69,7 @@ export function AlbumScreen({
     <Notice
       icon={Images}
       title="No images yet"
-      message="Open a patient and choose Capture. Saved images gather here."
+      message={`Open ${filter.patientId ? "this" : "a"} patient and choose Capture. Saved images gather here.`}
     />
   );
 

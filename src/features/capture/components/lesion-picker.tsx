@@ -4,9 +4,9 @@ import { Button } from "../../../components/button";
 import { useConfirm } from "../../../components/overlay/use-confirm";
 import { countOf } from "../../../core/text/quantities";
 import { LesionChooser } from "../../lesions/components/lesion-chooser";
+import { NewLesion } from "../../lesions/components/new-lesion";
 import type { Shot } from "../domain/batch";
 import { useBatchStore } from "../store/use-batch";
-import { NewLesion } from "./new-lesion";
 
 interface Props {
   readonly patientId: string;

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { LesionBrowser } from "../../lesions/components/lesion-browser";
+import { NewLesion } from "../../lesions/components/new-lesion";
 import type { PatientFile } from "../data/use-patient-file";
-import { NewLesion } from "./new-lesion";
 import { SidePanel } from "./side-panel";
 import type { Capture } from "./use-capture";
 

@@ -7,7 +7,7 @@ interface Props {
   readonly onClose: () => void;
 }
 
-/** Adds a lesion without leaving the batch's screen. */
+/** Adds a lesion without leaving the screen that needs one. */
 export function NewLesion(props: Props) {
   return (
     <Overlay>
