@@ -144,7 +144,7 @@ test("acceptance 06: a force-quit leaves no unsaved shot behind", async ({
 
   await app.press("Capture");
   await takePhotos(app, 1);
-  await app.press("Back", "Discard shots");
+  await app.press("Back", "Discard shot");
   await expect(timelineImages(app)).toHaveCount(2);
   await expect(async () =>
     expect(await storedFiles(page, "data/temp")).toEqual([]),

@@ -122,6 +122,24 @@ test("a round can go back, skip, be saved part-way and continue, like with like"
   await expect(subject(app)).toContainText("1 of 5Cheek 1");
 });
 
+test("a round says when the camera couldn't repeat the settings, and ends by setting the next check", async ({
+  app,
+}) => {
+  await app.open("demo");
+  await app.phone("set", { manualControls: "narrow" });
+  await app.press(/^P-01/, "Start follow-up", "Next lesion");
+  await expect(app.button(/^Last photo/)).toContainText("Settings differ");
+  await app.press("Take photo", "Review", "Save all");
+  expect(await app.text("Limited to").count()).toBe(0);
+
+  await app.press("Set next check");
+  await app.control("radio", "6 months").click();
+  await expect(app.text("still marked Due")).toBeHidden();
+  await app.press("Done");
+  await expect(app.button(/^Back 1/)).toContainText("Due");
+  await expect(app.button(/^Forearm 1/)).not.toContainText("Due");
+});
+
 test("a long round suggests saving after ten lesions", async ({ app }) => {
   await app.open("lesions");
   await app.press(/^P-30/, "Start follow-up");

@@ -84,9 +84,9 @@ test("Cancel asks first, and Save becomes Discard all when nothing is kept", asy
 }) => {
   await app.press(/^P-04/, "Open Calf 1", "Capture");
   await takePhotos(app, 1);
-  await app.press("Review", "Cancel", "Keep shots");
+  await app.press("Review", "Cancel", "Keep shot");
   await expect(shotCard(app, 1)).toBeVisible();
-  await app.press("Cancel", "Discard shots", "Capture");
+  await app.press("Cancel", "Discard shot", "Capture");
 
   await takePhotos(app, 1);
   await app.press("Review");

@@ -21,6 +21,7 @@ export const capture: Leg = async (app, stop) => {
   await stop("Review, one shot", app.control("img", "Shot 2"));
   await app.press("Close", "Save all");
   await stop("Round summary", app.button("Continue follow-up"));
+  await stopAtDialog(app, stop, "Set next check");
 };
 
 export const album: Leg = async (app, stop) => {

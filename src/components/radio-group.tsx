@@ -3,7 +3,7 @@ import { space } from "../theme/metrics";
 import { Chip } from "./chip";
 import { Text } from "./text";
 
-export interface RadioOption<T> {
+interface RadioOption<T> {
   readonly value: T;
   readonly label: string;
   readonly disabled?: boolean;

@@ -32,6 +32,11 @@ export function createOverlays() {
     showToast(message: string) {
       store.setState({ toast: { key: newKey(), message } });
     },
+    /** Leaves any later news in place. */
+    withdrawToast(message: string) {
+      if (store.getState().toast?.message === message)
+        store.setState({ toast: null });
+    },
     hideToast() {
       store.setState({ toast: null });
     },

@@ -63,10 +63,16 @@ function ImageStrip({ images, chosen, onChoose }: StripProps) {
 interface Props {
   readonly capture: Capture;
   readonly ghost: Ghost;
+  readonly onChooseLesion: () => void;
   readonly onClose: () => void;
 }
 
-export function HistoryPanel({ capture, ghost, onClose }: Props) {
+export function HistoryPanel({
+  capture,
+  ghost,
+  onChooseLesion,
+  onClose,
+}: Props) {
   const { history, lesion } = capture;
   const [chosenId, setChosenId] = useState(ghost.image?.id);
   const image = history.find(({ id }) => id === chosenId) ?? history[0];
@@ -85,9 +91,11 @@ export function HistoryPanel({ capture, ghost, onClose }: Props) {
           message={
             lesion
               ? "This lesion's saved images will show here."
-              : "Choose a lesion under Lesions to see its images."
+              : "Choose a lesion to see its images."
           }
-        />
+        >
+          {!lesion && <Button label="Choose lesion" onPress={onChooseLesion} />}
+        </Notice>
       </SidePanel>
     );
   }

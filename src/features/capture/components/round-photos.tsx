@@ -9,17 +9,27 @@ import { dotted } from "../../../core/text/dotted";
 import { formatDay } from "../../../core/time/display";
 import { photoColors } from "../../../theme/colors";
 import { corner, space } from "../../../theme/metrics";
-import { LocatorThumbnail } from "../../lesions/components/locator-thumbnail";
+import {
+  heightWithin,
+  LocatorThumbnail,
+} from "../../lesions/components/locator-thumbnail";
 import { locatorOf } from "../../lesions/domain/timeline";
 
 interface Props {
   readonly lesion: Lesion;
   readonly history: readonly Image[];
   readonly copiedImageId: string | undefined;
+  /** The camera couldn't take all that was copied. */
+  readonly clamped: boolean;
 }
 
 /** The last photo and the locator, which a tap enlarges. */
-export function RoundPhotos({ lesion, history, copiedImageId }: Props) {
+export function RoundPhotos({
+  lesion,
+  history,
+  copiedImageId,
+  clamped,
+}: Props) {
   const [enlarged, setEnlarged] = useState(false);
   const close = () => setEnlarged(false);
   const [last] = history;
@@ -35,15 +45,14 @@ export function RoundPhotos({ lesion, history, copiedImageId }: Props) {
 
   const locator = locatorOf(history);
   const day = formatDay(last.capturedAt);
-  const applied = copiedImageId === last.id && "Settings applied";
+  const applied =
+    copiedImageId === last.id &&
+    (clamped ? "Settings differ" : "Settings applied");
   const shown = locator && locator !== last ? [locator, last] : [last];
   const photos = (width: number) =>
     shown.map((image) => (
       <View key={image.id} style={styles.photo}>
-        <LocatorThumbnail
-          image={image}
-          height={width * Math.min(3 / 4, image.height / image.width)}
-        />
+        <LocatorThumbnail image={image} height={heightWithin(width, image)} />
         <Text variant="caption" color="second">
           {image === last ? day : "Locator"}
         </Text>
@@ -59,7 +68,11 @@ export function RoundPhotos({ lesion, history, copiedImageId }: Props) {
       >
         <View style={styles.photos}>{photos(76)}</View>
         {applied && (
-          <Text variant="label" color="success" style={styles.status}>
+          <Text
+            variant="label"
+            color={clamped ? "warning" : "success"}
+            style={styles.status}
+          >
             {applied}
           </Text>
         )}

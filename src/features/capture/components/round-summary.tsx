@@ -11,6 +11,7 @@ import { dotted } from "../../../core/text/dotted";
 import { countOf } from "../../../core/text/quantities";
 import { formatDay } from "../../../core/time/display";
 import { space } from "../../../theme/metrics";
+import { StillDueBanner } from "../../lesions/components/still-due-banner";
 import type { RoundPair } from "../domain/round";
 import type { SavedRound } from "./use-review";
 
@@ -43,8 +44,14 @@ function PairCard({ pair: { lesion, previous, shot }, onPress }: PairProps) {
   );
 }
 
-/** What follows a round's save: comparing, or the lesions that are left. */
-export function RoundSummary({ patient, news, pairs, left }: SavedRound) {
+/** What follows a round's save: comparing, the next check, or the lesions that are left. */
+export function RoundSummary({
+  patient,
+  news,
+  pairs,
+  photographed,
+  left,
+}: SavedRound) {
   const navigation = useNavigation();
   const compare = (some: readonly RoundPair[]) =>
     navigation.navigate("Compare", {
@@ -87,6 +94,7 @@ export function RoundSummary({ patient, news, pairs, left }: SavedRound) {
           style={styles.banner}
         />
       )}
+      <StillDueBanner photographed={photographed} style={styles.banner} />
       <ScrollView style={styles.list} contentContainerStyle={styles.cells}>
         {pairs.map((pair) => (
           <View

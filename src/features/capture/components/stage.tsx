@@ -79,6 +79,7 @@ export function Stage({ patient, capture, ghost, narrow, onOpenLight }: Props) {
             lesion={lesion}
             history={capture.history}
             copiedImageId={capture.copiedImageId}
+            clamped={capture.clamped}
           />
         )}
       </View>

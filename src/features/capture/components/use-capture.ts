@@ -13,6 +13,7 @@ import { createAimStore, type AimStart } from "../store/aim-store";
 import { useBatchStore } from "../store/use-batch";
 import { useAwakeUntilIdle } from "./use-awake-until-idle";
 import { useCamera } from "./use-camera";
+import { useClampingToast } from "./use-clamping-toast";
 
 /** The camera, what it is aimed at, and the shutter that joins the two. */
 export function useCapture(
@@ -38,10 +39,8 @@ export function useCapture(
   );
 
   const clamping =
-    copied && capabilities && clampingMessage(copied.settings, settings);
-  useEffect(() => {
-    if (clamping) toast(clamping);
-  }, [toast, clamping, copied]);
+    copied && capabilities ? clampingMessage(copied.settings, settings) : null;
+  useClampingToast(clamping, copied);
 
   const lesionBy = (wantedId: string | null) =>
     lesions.find(({ id }) => id === wantedId);
@@ -93,7 +92,8 @@ export function useCapture(
     round,
     history,
     lesion: lesionBy(lesionId),
-    copiedImageId: copied?.imageId,
+    copiedImageId: capabilities && copied?.imageId,
+    clamped: clamping !== null,
   };
 }
 

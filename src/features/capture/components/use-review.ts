@@ -11,7 +11,7 @@ import { useAction } from "../../../components/use-action";
 import type { Lesion, Patient } from "../../../core/library/records";
 import { countOf } from "../../../core/text/quantities";
 import type { PatientFile } from "../data/use-patient-file";
-import { keptShots, type Batch } from "../domain/batch";
+import { keptShots, photographedLesions, type Batch } from "../domain/batch";
 import { discardQuestion } from "../domain/batch-wording";
 import { missedLesions, roundPairs, type RoundPair } from "../domain/round";
 import { useBatchStore } from "../store/use-batch";
@@ -20,6 +20,7 @@ export interface SavedRound {
   readonly patient: Patient;
   readonly news: string;
   readonly pairs: readonly RoundPair[];
+  readonly photographed: readonly Lesion[];
   readonly left: readonly Lesion[];
 }
 
@@ -66,9 +67,11 @@ export function useReview() {
       const pairs = roundPairs(batch, lesions, images);
       const left = missedLesions(batch, lesions);
       if (pairs.length + left.length > 0) {
+        const ids = photographedLesions(batch);
+        const photographed = lesions.filter(({ id }) => ids.has(id));
         setPhase({
           name: "round-saved",
-          round: { patient, news, pairs, left },
+          round: { patient, news, pairs, photographed, left },
         });
       } else {
         toast(`${news} for ${patient.label}.`);

@@ -50,7 +50,12 @@ export function Viewfinder({ file, start }: Props) {
       >
         {panel === null && <ToolRail capture={capture} onOpen={setPanel} />}
         {panel === "history" && (
-          <HistoryPanel capture={capture} ghost={ghost} onClose={close} />
+          <HistoryPanel
+            capture={capture}
+            ghost={ghost}
+            onChooseLesion={() => setPanel("lesions")}
+            onClose={close}
+          />
         )}
         {panel === "lesions" && (
           <LesionsPanel file={file} capture={capture} onClose={close} />

@@ -9,11 +9,12 @@ export function unsavedNotice(batch: Batch): string {
 }
 
 export function discardQuestion(batch: Batch) {
+  const shots = shotCount(batch) === 1 ? "shot" : "shots";
   return {
     title: `Discard ${unsavedShots(batch)}?`,
     message: `Nothing from this batch will be saved for ${batch.patientLabel}. This can't be undone.`,
-    action: "Discard shots",
-    cancel: "Keep shots",
+    action: `Discard ${shots}`,
+    cancel: `Keep ${shots}`,
     destructive: true,
   };
 }

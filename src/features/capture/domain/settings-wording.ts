@@ -2,7 +2,7 @@ import type { CameraSettings, Zoom } from "../../../core/device/camera";
 import { dotted } from "../../../core/text/dotted";
 
 const AUTO = "Auto";
-const NO_BREAK = "\u00a0";
+const unbroken = (text: string) => text.replaceAll(" ", "\u00a0");
 
 export function focusText(position: number | null): string {
   return position === null ? AUTO : position.toFixed(2);
@@ -27,7 +27,7 @@ export function settingsText(settings: CameraSettings): string {
   const { exposureBias } = settings;
   return dotted(
     exposureBias === null ? AUTO : `${exposureText(exposureBias)} EV`,
-    whiteBalanceText(settings.whiteBalanceKelvin).replace(" ", NO_BREAK),
+    unbroken(whiteBalanceText(settings.whiteBalanceKelvin)),
     settings.zoom === "2x" && zoomText(settings.zoom),
   );
 }
@@ -42,7 +42,7 @@ export function clampingMessage(
   const changes = [
     moved("exposureBias") && `exposure is ${exposureText(fitted.exposureBias)}`,
     moved("whiteBalanceKelvin") &&
-      `white balance is ${whiteBalanceText(fitted.whiteBalanceKelvin)}`,
+      `white balance is ${unbroken(whiteBalanceText(fitted.whiteBalanceKelvin))}`,
     moved("tint") && fitted.tint !== null && "tint is at its limit",
     moved("focusPosition") && `focus is ${focusText(fitted.focusPosition)}`,
     moved("zoom") && `zoom is ${zoomText(fitted.zoom)}`,

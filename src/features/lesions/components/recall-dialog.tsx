@@ -4,7 +4,7 @@ import { DateFields } from "../../../components/form/date-fields";
 import { TextField } from "../../../components/form/text-field";
 import { Dialog } from "../../../components/overlay/dialog";
 import { useConfirm } from "../../../components/overlay/use-confirm";
-import { RadioGroup, type RadioOption } from "../../../components/radio-group";
+import { RadioGroup } from "../../../components/radio-group";
 import { useAction } from "../../../components/use-action";
 import { DISCARD_CHANGES } from "../../../components/use-leave-guard";
 import { editLesion } from "../../../core/library/edits/lesion-edits";
@@ -12,11 +12,10 @@ import { useLibrary } from "../../../core/library/hooks/use-library";
 import type { Lesion } from "../../../core/library/records";
 import { lengthProblem, TEXT_LIMITS } from "../../../core/library/text-limits";
 import { tidyParagraphs } from "../../../core/text/tidying";
-import type { Day } from "../../../core/time/timestamps";
 import { readTypedDate, toTypedDate } from "../../../core/time/typed-date";
 import { useToday } from "../../../core/time/use-today";
 import { space } from "../../../theme/metrics";
-import { monthsAfter, RECALL_MONTHS } from "../domain/recall";
+import { recallChoices } from "../domain/recall";
 
 interface Props {
   readonly lesion: Lesion;
@@ -40,13 +39,6 @@ export function RecallDialog({ lesion, onClose }: Props) {
       ? "Choose today or a later date."
       : problem;
   const noteProblem = lengthProblem(note, TEXT_LIMITS.notes);
-  const intervals: RadioOption<Day | null | undefined>[] = [
-    { label: "None", value: null },
-    ...RECALL_MONTHS.map((months) => ({
-      label: `${months} months`,
-      value: monthsAfter(today, months),
-    })),
-  ];
 
   async function save() {
     setSubmitted(true);
@@ -75,7 +67,7 @@ export function RecallDialog({ lesion, onClose }: Props) {
     >
       <RadioGroup
         label="Next check"
-        options={intervals}
+        options={recallChoices(today)}
         value={day}
         onChange={(value) => setDate(toTypedDate(value ?? null))}
       />

@@ -26,7 +26,7 @@ export const GUIDE = [
     paragraphs: [
       "“Start follow-up” goes through a patient's lesions from head to toe, and sets the camera as it was for each one's last photo. “Next lesion” moves on. Save part-way, and the next round continues with those that are left.",
       "To find a mole again, put a ring around it on a photo taken without the dermatoscope. That photo becomes the lesion's locator.",
-      "A lesion can have a note and a next-check date. From that date its patient shows under “Due”.",
+      "A lesion can have a note and a next-check date. From that date its patient shows under “Due”, until you set another date or none.",
     ],
   },
   {
