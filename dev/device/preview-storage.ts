@@ -1,6 +1,8 @@
+import { transfer } from "comlink";
 import type { Files } from "../../src/core/device/files";
 import type { Sql } from "../../src/core/device/sql";
 import type { Zip } from "../../src/core/device/zip";
+import { joinBytes } from "../../src/core/storage/join-bytes";
 import { draftStorage, storage } from "../storage/storage-client";
 import { inZipWorker } from "../storage/zip-client";
 import { useWorld } from "../world/world";
@@ -14,9 +16,16 @@ async function unlessFull<T>(write: () => Promise<T>): Promise<T> {
   return write();
 }
 
+/** One copy, where sending the parts as they are would make two. */
+function handedOver(parts: readonly Uint8Array[]) {
+  const bytes = joinBytes(parts);
+  return transfer([bytes], [bytes.buffer]);
+}
+
 export const previewFiles: Files = {
   read: (path) => storage.read(path),
-  write: (path, parts) => unlessFull(() => storage.write(path, parts)),
+  write: (path, parts) =>
+    unlessFull(() => storage.write(path, handedOver(parts))),
   move: (from, to) => storage.move(from, to),
   // The preview can be force-quit, but it never loses power.
   sync: async () => {},
