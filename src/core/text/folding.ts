@@ -45,11 +45,6 @@ export function searchTerms(search: string): string[] {
   return fold(search).split(" ").filter(Boolean);
 }
 
-export function matchesSearch(text: string, search: string): boolean {
-  const folded = fold(text);
-  return searchTerms(search).every((term) => folded.includes(term));
-}
-
 /** Sorts "P-2" before "P-10": each number is preceded by its length. */
 export function naturalSortKey(text: string): string {
   return fold(text).replace(

@@ -8,7 +8,7 @@ export interface TypedDate {
   readonly year: string;
 }
 
-export type DateReading =
+type DateReading =
   | { readonly day: Day | null; readonly problem?: undefined }
   | { readonly day?: undefined; readonly problem: string };
 

@@ -5,7 +5,7 @@ import { Vector3 } from "three/src/math/Vector3.js";
 import { gainShift, type GainsFor, type WhitePoint } from "./white-balance";
 
 /** What Android needs for a white balance by hand, which it takes only as gains and a matrix. */
-export interface SensorColor {
+interface SensorColor {
   readonly gainsFor: GainsFor;
   /** 3×3, row by row. */
   readonly sensorToSrgb: number[];

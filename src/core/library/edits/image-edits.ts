@@ -7,7 +7,7 @@ import { revised } from "./stamps";
 
 const NO_RING = { ringX: null, ringY: null };
 
-export interface ShotToSave extends PhotoFile, ImageDetails {
+interface ShotToSave extends PhotoFile, ImageDetails {
   readonly lesionId: string;
 }
 

@@ -32,9 +32,11 @@ function LateViewer(props: Omit<BodyViewerProps, "Host" | "onScreen">) {
 
   useEffect(() => {
     if (!due) return;
-    Promise.all([loadSceneHost(), import("./body-viewer")]).then(
-      ([Host, { BodyViewer }]) =>
-        setLoading({ status: "ready", Viewer: BodyViewer, Host }),
+    Promise.all([
+      loadSceneHost(),
+      import("./body-viewer").then(({ BodyViewer }) => BodyViewer),
+    ]).then(
+      ([Host, Viewer]) => setLoading({ status: "ready", Viewer, Host }),
       (error: unknown) => setLoading({ status: "failed", error }),
     );
   }, [due, loadSceneHost]);
