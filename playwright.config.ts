@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test";
+import { availableParallelism } from "node:os";
 import { chromiumOptions } from "./scripts/chromium";
 
 const port = Number(process.env.E2E_PORT ?? 8099);
@@ -7,7 +8,7 @@ export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: "75%",
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
