@@ -59,7 +59,8 @@ test("all eight EXIF orientations show upright, small and large", async ({
   for (const [index, { name }] of samples.entries()) {
     const tile = timelineImages(app).nth(index);
     const small = await sketchOf(tile.locator("img"));
-    expect((await tile.locator("img").boundingBox()).width, name).toBe(135);
+    const { width, height } = await tile.locator("img").boundingBox();
+    expect(width / height, name).toBeCloseTo(1.5);
     await tile.click();
     const large = await sketchOf(fullPhoto(app, /^P-04 · Calf 1/));
     for (const { aspect, colours } of [small, large]) {
