@@ -1,3 +1,4 @@
+import { nameStamp } from "../../sharing/domain/file-names";
 import type { Manifest } from "./manifest";
 
 const UNFINISHED = ".unfinished";
@@ -8,8 +9,7 @@ export function exportName(
   { createdAt, scope }: Pick<Manifest, "createdAt" | "scope">,
   taken: readonly string[],
 ): string {
-  const stamp = createdAt.slice(0, 19).replace(/[-:]/g, "").replace("T", "-");
-  const stem = `Macule_${stamp}${scope === "partial" ? "_partial" : ""}`;
+  const stem = `Macule_${nameStamp(createdAt)}${scope === "partial" ? "_partial" : ""}`;
   const used = new Set(taken.map((name) => name.toLowerCase()));
   for (let copy = 1; ; copy += 1) {
     const name = `${stem}${copy > 1 ? `-${copy}` : ""}.skx`;

@@ -28,7 +28,7 @@ export function safeLabel(label: string): string {
   );
 }
 
-function stamp(timestamp: Timestamp): string {
+export function nameStamp(timestamp: Timestamp): string {
   const { date, time } = clockReading(timestamp);
   return `${date.join("")}-${time.join("")}`;
 }
@@ -42,7 +42,7 @@ export function createNamer(extension: string): (image: Named) => string {
   const uses = new Map<string, number>();
   return ({ lesionLabel, lesionNumber, capturedAt }) => {
     const label = safeLabel(lesionLabel) || `Lesion ${lesionNumber}`;
-    const stem = `${label}_${stamp(capturedAt)}`;
+    const stem = `${label}_${nameStamp(capturedAt)}`;
     const key = fold(stem.toUpperCase());
     const use = (uses.get(key) ?? 0) + 1;
     uses.set(key, use);
@@ -51,5 +51,5 @@ export function createNamer(extension: string): (image: Named) => string {
 }
 
 export function zipName(madeAt: Timestamp): string {
-  return `Images_${stamp(madeAt)}.zip`;
+  return `Images_${nameStamp(madeAt)}.zip`;
 }
